@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from './Icon';
+import { IconHalo } from './IconHalo';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: ReactNode;
+}
+
+/** Centers itself in the free space of its parent. */
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-2 px-6 py-8">
+      <IconHalo icon={icon} tone={tone} />
+      <Text role="heading" variant="heading" className="pt-3 text-center">
+        {title}
+      </Text>
+      <Text color="textSecondary" className="max-w-[320px] text-center">
+        {message}
+      </Text>
+      {action && <View className="pt-4">{action}</View>}
+    </View>
+  );
+}

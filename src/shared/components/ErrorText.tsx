@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** An announced error line below a field or a form. */
+export function ErrorText({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" aria-live="assertive" className="flex-row gap-1.5 px-1">
+      <View className="pt-0.5">
+        <Icon name="alert-circle" size={16} color="danger" />
+      </View>
+      <Text variant="secondary" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

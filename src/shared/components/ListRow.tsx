@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ColorToken } from '@shared/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ROW_CLASSES = 'min-h-[62px] flex-row items-center gap-3 px-4 py-2.5';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorToken;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row; null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor = 'text',
+  subtitle,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="bodyMedium" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View className={ROW_CLASSES}>{content}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      className={`${ROW_CLASSES} active:bg-fill`}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+/** The large title of a tab's screen. */
+export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-3">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="flex-1">
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useTheme } from '@shared/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+function ToastBody({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+  const { colors } = useTheme();
+  const isError = type === 'error';
+  if (!isVisible) return null;
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      className="mx-5 min-h-12 max-w-[90%] flex-row items-center gap-2.5 rounded-[24px] bg-tab-bar px-4 py-3"
+      style={{ boxShadow: `0 6px 24px ${colors.glow}` }}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'danger' : 'success'}
+      />
+      <Text variant="secondaryMedium" className="shrink">
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: params => <ToastBody {...params} />,
+  error: params => <ToastBody {...params} />,
+};
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={top + 8} />;
+}
+
+export function showSuccessToast(message: string): void {
+  Toast.show({ type: 'success', text1: message, visibilityTime: 2000 });
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: 5000 });
+}

@@ -1,0 +1,4 @@
+export * from './useAndroidBackButton';
+export * from './useDateFormats';
+export * from './usePlatform';
+export * from './useRequiredContext';

@@ -1,0 +1,10 @@
+import { type Context, useContext } from 'react';
+
+/** Reads `context`, and throws when its provider is missing. */
+export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`${name} has no provider above this component`);
+  }
+  return value;
+}

@@ -1,0 +1,2 @@
+export * from './PreferencesProvider';
+export type { Preferences, ThemePreference } from './preferencesStore';

@@ -1,0 +1,3 @@
+export * from './getAvatarHue';
+export * from './ThemeScope';
+export * from './tokens';
