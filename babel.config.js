@@ -10,6 +10,7 @@ module.exports = {
         alias: {
           '@config': './src/config',
           '@core': './src/core',
+          '@dev': './dev',
           '@features': './src/features',
           '@platform': './src/platform',
           '@shared': './src/shared',

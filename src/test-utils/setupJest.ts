@@ -1,0 +1,18 @@
+// Loads only the test support that the UI libraries publish. Stand-ins for device capabilities
+// are handed in with `createFakePlatform`.
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The CommonJS build throws under Jest. Metro loads `src` too.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+setUpTests();
