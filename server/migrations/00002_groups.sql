@@ -1,13 +1,15 @@
 -- +goose Up
 CREATE TABLE groups (
-    id             uuid PRIMARY KEY,
-    name           text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 60),
-    posting_policy text NOT NULL CHECK (posting_policy IN ('all', 'admins', 'selected')),
-    allowed_media  text[] NOT NULL CHECK (allowed_media <@ ARRAY['photo', 'video', 'pdf']),
-    retention_days integer CHECK (retention_days BETWEEN 1 AND 365),
-    revision       bigint NOT NULL DEFAULT 0,
-    created_by     uuid NOT NULL REFERENCES users,
-    created_at     timestamptz NOT NULL
+    id              uuid PRIMARY KEY,
+    name            text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 60),
+    posting_policy  text NOT NULL CHECK (posting_policy IN ('all', 'admins', 'selected')),
+    allowed_media   text[] NOT NULL CHECK (allowed_media <@ ARRAY['photo', 'video', 'pdf']),
+    retention_days  integer CHECK (retention_days BETWEEN 1 AND 365),
+    revision        bigint NOT NULL DEFAULT 0,
+    -- The search index holds every message change up to this revision.
+    search_revision bigint NOT NULL DEFAULT 0,
+    created_by      uuid NOT NULL REFERENCES users,
+    created_at      timestamptz NOT NULL
 );
 
 CREATE TABLE memberships (
@@ -24,3 +26,8 @@ CREATE TABLE memberships (
     PRIMARY KEY (group_id, user_id)
 );
 CREATE INDEX memberships_user_id ON memberships (user_id);
+
+CREATE FUNCTION is_posting_allowed(posting_policy text, user_role text, can_post boolean)
+RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE posting_policy WHEN 'all' THEN true WHEN 'admins' THEN user_role = 'admin' ELSE can_post END
+$$;

@@ -10,6 +10,8 @@ CREATE TABLE messages (
     text             text CHECK (char_length(text) <= 4000),
     reply_to_id      uuid,
     media_id         uuid REFERENCES media ON DELETE SET NULL,
+    -- A copy of media.purged, which keeps expired media out of the gallery's index.
+    media_purged     boolean NOT NULL DEFAULT false,
     view_once        boolean NOT NULL,
     created_at       timestamptz NOT NULL,
     edited_at        timestamptz,
@@ -20,6 +22,8 @@ CREATE TABLE messages (
 );
 CREATE INDEX messages_group_revision ON messages (group_id, revision);
 CREATE UNIQUE INDEX messages_media_id ON messages (media_id) WHERE media_id IS NOT NULL;
+CREATE INDEX messages_gallery ON messages (group_id, (kind = 'pdf'), sequence)
+    WHERE media_id IS NOT NULL AND NOT media_purged AND NOT view_once;
 
 CREATE TABLE reactions (
     message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
@@ -39,3 +43,21 @@ CREATE TABLE view_once_recipients (
     lease_ends_at   timestamptz,
     PRIMARY KEY (message_id, user_id)
 );
+
+-- The limit keeps the cost independent of the length of the history.
+-- +goose StatementBegin
+CREATE FUNCTION count_unread_messages(target_group_id uuid, reader_id uuid, last_read_sequence bigint)
+RETURNS integer LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN (
+        SELECT count(*) FROM (
+            SELECT FROM messages
+            WHERE group_id = target_group_id AND sequence > last_read_sequence
+                AND sender_id <> reader_id AND deleted_at IS NULL
+            ORDER BY sequence DESC
+            LIMIT 1000
+        ) AS unread
+    );
+END
+$$;
+-- +goose StatementEnd
