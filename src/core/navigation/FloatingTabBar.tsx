@@ -38,7 +38,11 @@ function TabButton({ name, isFocused, hasDot, onPress }: TabButtonProps): ReactE
     >
       <View className="min-h-[66px] min-w-24 items-center justify-center gap-0.5 px-2 py-2">
         <View>
-          <Icon name={tabIcons[name][isFocused ? 'focused' : 'unfocused']} size={23} color={color} />
+          <Icon
+            name={tabIcons[name][isFocused ? 'focused' : 'unfocused']}
+            size={23}
+            color={color}
+          />
           {hasDot && (
             <View className="absolute -right-1 -top-0.5 size-3 rounded-full border-2 border-tab-bar bg-warning" />
           )}

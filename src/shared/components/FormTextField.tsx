@@ -3,8 +3,10 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'errorMessage' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'errorMessage' | 'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   /** Rewrites the text as it is typed. */

@@ -5,7 +5,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 const PRESSED_SCALE = 0.96;
 const PRESS_TIMING = { duration: 120 };
 
-interface PressableScaleProps extends Omit<PressableProps, 'children' | 'onPressIn' | 'onPressOut'> {
+interface PressableScaleProps extends Omit<
+  PressableProps,
+  'children' | 'onPressIn' | 'onPressOut'
+> {
   children: ReactNode;
 }
 

@@ -20,7 +20,11 @@ export function ScreenHeader({ title, children, trailing }: ScreenHeaderProps): 
   const navigation = useAppNavigation();
   return (
     <View className="min-h-[60px] flex-row items-center gap-0.5 py-1 pl-1 pr-3">
-      <IconButton icon="chevron-back" label={t('actions.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="chevron-back"
+        label={t('actions.back')}
+        onPress={() => navigation.goBack()}
+      />
       <View className="flex-1">
         {children}
         {title !== undefined && (

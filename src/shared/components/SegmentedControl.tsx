@@ -24,7 +24,11 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-[22px] bg-fill">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-[22px] bg-fill"
+    >
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (

@@ -51,7 +51,8 @@ export function useDateFormats(): DateFormats {
         const minuteCount = differenceInMinutes(Date.now(), instant);
         if (minuteCount < 1) return t('dates.justNow');
         if (minuteCount < 60) return t('dates.minutesAgo', { count: minuteCount });
-        if (minuteCount < 24 * 60) return t('dates.hoursAgo', { count: Math.floor(minuteCount / 60) });
+        if (minuteCount < 24 * 60)
+          return t('dates.hoursAgo', { count: Math.floor(minuteCount / 60) });
         return formatTimestamp(instant);
       },
     };

@@ -3,7 +3,11 @@ import { useStore } from 'zustand';
 
 import { usePlatform, useRequiredContext } from '@shared/hooks';
 
-import { createPreferencesStore, type Preferences, type PreferencesStore } from './preferencesStore';
+import {
+  createPreferencesStore,
+  type Preferences,
+  type PreferencesStore,
+} from './preferencesStore';
 
 const PreferencesContext = createContext<PreferencesStore | null>(null);
 

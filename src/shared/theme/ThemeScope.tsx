@@ -17,7 +17,9 @@ const themes: Record<ColorScheme, Theme> = {
 function createColorVariables(palette: Palette): ReturnType<typeof vars> {
   const entries = Object.entries(palette);
   return vars(
-    Object.fromEntries(entries.map(([token, color]) => [`--color-${formatColorName(token)}`, color])),
+    Object.fromEntries(
+      entries.map(([token, color]) => [`--color-${formatColorName(token)}`, color]),
+    ),
   );
 }
 
