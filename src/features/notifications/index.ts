@@ -1,0 +1,1 @@
+export { createSocketPushGateway } from './services/socketPushGateway';

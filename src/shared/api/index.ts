@@ -1,0 +1,5 @@
+export { ApiError, createResponseError, isRetryable, toApiError } from './ApiError';
+export type { ApiErrorKind } from './ApiError';
+export { createApiClient, formatAuthorization } from './client';
+export type { ApiClient, Credentials } from './client';
+export type * from './types';

@@ -1,0 +1,3 @@
+export { AppEvents } from './events';
+export { ServicesProvider, useServices } from './ServicesProvider';
+export type { Services } from './ServicesProvider';
