@@ -1,4 +1,19 @@
 // Package api holds the OpenAPI contract and the Go types and handler interfaces generated from it.
 package api
 
+import (
+	_ "embed"
+	"sync"
+
+	"github.com/getkin/kin-openapi/openapi3"
+)
+
 //go:generate go tool -modfile=../tools/go.mod oapi-codegen -config oapi-codegen.yaml openapi.yaml
+
+//go:embed openapi.yaml
+var contractSource []byte
+
+// LoadContract returns the parsed openapi.yaml. Callers share the result and must not modify it.
+var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
+	return openapi3.NewLoader().LoadFromData(contractSource)
+})

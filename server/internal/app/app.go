@@ -1,0 +1,64 @@
+// Package app wires the domain services into one server. The production binary, the dev server and
+// the tests all use this wiring and differ only in the Dependencies that they pass.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"porchlight/server/internal/clock"
+	"porchlight/server/internal/config"
+	"porchlight/server/internal/httpapi"
+	"porchlight/server/internal/jobs"
+	"porchlight/server/internal/mail"
+	"porchlight/server/internal/realtime"
+	"porchlight/server/internal/session"
+	"porchlight/server/internal/sms"
+)
+
+// Dependencies holds everything that an entry point chooses.
+type Dependencies struct {
+	Config config.Server
+	Clock  clock.Clock
+	Logger *slog.Logger
+	Mail   mail.Sender
+	// SMS is nil when the server cannot reach phone numbers.
+	SMS sms.Sender
+}
+
+// App is a wired server.
+type App struct {
+	Handler http.Handler
+
+	hub       *realtime.Hub
+	scheduler *jobs.Scheduler
+}
+
+// New wires a server on a migrated database. It starts nothing.
+func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
+	hub := realtime.NewHub()
+	authenticator := session.NewAuthenticator(pool, dependencies.Clock)
+
+	handler, err := httpapi.NewHTTPHandler(&httpapi.Handler{
+		Config:        dependencies.Config,
+		Clock:         dependencies.Clock,
+		Logger:        dependencies.Logger,
+		Pool:          pool,
+		Authenticator: authenticator,
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	scheduler := jobs.NewScheduler(dependencies.Logger, []jobs.Periodic{})
+	return &App{Handler: handler, hub: hub, scheduler: scheduler}, nil
+}
+
+// RunPeriodicJobs runs every periodic job once.
+func (a *App) RunPeriodicJobs(ctx context.Context) error { return a.scheduler.RunAll(ctx) }
+
+// Close ends the work that outlives HTTP requests, such as open sockets.
+func (a *App) Close() { a.hub.Close() }
