@@ -16,6 +16,7 @@ export * from './IconHalo';
 export * from './IconTile';
 export * from './ListRow';
 export * from './Logo';
+export * from './MessagePreview';
 export * from './PressableScale';
 export * from './Screen';
 export * from './ScreenHeader';

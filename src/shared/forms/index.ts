@@ -1,0 +1,4 @@
+export * from './contact';
+export * from './invitationCode';
+export * from './name';
+export * from './normalizeInput';
