@@ -2,4 +2,5 @@ export { ApiError, createResponseError, isRetryable, toApiError } from './ApiErr
 export type { ApiErrorKind } from './ApiError';
 export { createApiClient, formatAuthorization } from './client';
 export type { ApiClient, Credentials } from './client';
+export { getErrorText } from './getErrorText';
 export type * from './types';

@@ -1,9 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 
 import type { AppConfig } from '@config/appConfig';
 import type { Platform } from '@platform';
 import type { ApiClient } from '@shared/api';
+import { useRequiredContext } from '@shared/hooks';
 import type { Outbox } from '@shared/outbox';
 import type { ConnectionStatus, RealtimeClient, TypingTracker } from '@shared/realtime';
 import type { SessionManager } from '@shared/session';
@@ -35,11 +36,9 @@ interface ServicesProviderProps {
 }
 
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  return <ServicesContext.Provider value={services}>{children}</ServicesContext.Provider>;
+  return <ServicesContext.Provider value={services}><QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider></ServicesContext.Provider>;
 }
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) throw new Error('useServices was called outside ServicesProvider');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

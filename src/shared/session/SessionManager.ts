@@ -28,7 +28,7 @@ type SessionRecord = Pick<SessionState, 'serverUrl' | 'user' | 'deviceId' | 'loc
 /** The work that lasts for one session. */
 export interface SessionRuntime {
   /** Loads cached data and connects. */
-  start(user: User): Promise<void>;
+  start(): Promise<void>;
   /** Cancels requests and timers synchronously; resolves when features have cleaned up. */
   stop(): Promise<void>;
 }
@@ -99,7 +99,7 @@ export class SessionManager {
       await this.eraseLocalData();
       await writeRecord(cache, SESSION_KEY, record);
       await tokenStore.writeToken(token);
-      await this.activateSession(token, user, record);
+      await this.activateSession(token, record);
     });
   }
 
@@ -135,16 +135,16 @@ export class SessionManager {
       tokenStore.readToken(),
       readRecord<SessionRecord>(cache, SESSION_KEY),
     ]);
-    if (token && record?.user) await this.activateSession(token, record.user, record);
+    if (token && record) await this.activateSession(token, record);
     // One without the other remains after an interrupted erase or a reinstall.
     else if (token || record) await this.eraseLocalData();
     this.dependencies.signOutQueue.flush();
   }
 
-  private async activateSession(token: string, user: User, record: SessionRecord): Promise<void> {
+  private async activateSession(token: string, record: SessionRecord): Promise<void> {
     this.token = token;
     this.store.setState({ ...record, endReason: null });
-    await this.dependencies.runtime.start(user).catch(logError);
+    await this.dependencies.runtime.start().catch(logError);
     if (this.token) this.store.setState({ status: getActiveStatus(record.locationConsent) });
   }
 

@@ -1,0 +1,41 @@
+import { clsx } from 'clsx';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useConnectionProblem } from '@shared/realtime';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Renders nothing while the connection works. */
+export function ConnectionBanner({ className }: { className?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const problem = useConnectionProblem();
+  const text = problem && t(`connection.${problem}`);
+
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  if (!text) return null;
+  return (
+    <View
+      accessible
+      role="status"
+      className={clsx(
+        'flex-row items-center justify-center gap-2 bg-warning-tint px-4 py-2',
+        className,
+      )}
+    >
+      <Icon
+        name={problem === 'offline' ? 'cloud-offline-outline' : 'sync-outline'}
+        size={16}
+        color="warning"
+      />
+      <Text variant="label" color="warning" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

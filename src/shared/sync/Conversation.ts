@@ -1,0 +1,208 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '@platform';
+import type { GroupMember, Message } from '@shared/api';
+
+import { type GroupReplica, PAGE_SIZE } from './GroupReplica';
+import {
+  applySenderNames,
+  containsSequence,
+  extendWindow,
+  mergeIntoWindow,
+  type MessageWindow,
+} from './messageWindow';
+
+/** A target at most this many sequences below the window extends it instead of replacing it. */
+const MAX_EXTENSION_DISTANCE = 4 * PAGE_SIZE;
+
+export interface ConversationState {
+  /** Oldest first. */
+  messages: Message[];
+  status: 'loading' | 'ready' | 'error';
+  hasOlder: boolean;
+  /** True while the window is detached from the newest message. */
+  hasNewer: boolean;
+  isLoadingOlder: boolean;
+  isLoadingNewer: boolean;
+  /** True after a page failed to load, until the next attempt. */
+  hasPageError: boolean;
+}
+
+const INITIAL_STATE: ConversationState = {
+  messages: [],
+  status: 'loading',
+  hasOlder: false,
+  hasNewer: false,
+  isLoadingOlder: false,
+  isLoadingNewer: false,
+  hasPageError: false,
+};
+
+interface ConversationSource {
+  getReplica: () => GroupReplica | undefined;
+  getMembers: () => GroupMember[] | undefined;
+}
+
+type Direction = 'older' | 'newer';
+
+/** The messages of one group that are in memory while a screen shows them. */
+export class Conversation {
+  readonly store = createStore<ConversationState>(() => INITIAL_STATE);
+
+  private window: MessageWindow | null = null;
+  private openCount = 0;
+  /** Incremented when the window is to be replaced, which voids the pages in flight. */
+  private generation = 0;
+  private activeLoads: Partial<Record<Direction, Promise<void>>> = {};
+
+  constructor(private readonly source: ConversationSource) {}
+
+  /** Loads the newest page. The messages leave memory when the last caller closes. */
+  open(): Unsubscribe {
+    this.openCount += 1;
+    if (this.openCount === 1) void this.loadLatest();
+    return () => {
+      this.openCount -= 1;
+      if (this.openCount === 0) this.reset();
+    };
+  }
+
+  reset(): void {
+    this.startGeneration();
+    this.window = null;
+    this.store.setState(INITIAL_STATE);
+  }
+
+  /** Repeats a first load that failed or was reset. */
+  reloadIfNeeded(): void {
+    const { status } = this.store.getState();
+    if (this.openCount > 0 && (status === 'error' || !this.window)) void this.loadLatest();
+  }
+
+  applyMessages(messages: Message[]): void {
+    if (this.window) this.setWindow(mergeIntoWindow(this.window, messages));
+  }
+
+  refreshSenderNames(): void {
+    if (this.window) this.setWindow(this.window);
+  }
+
+  readonly loadOlder = (): Promise<void> => this.loadPage('older');
+
+  readonly loadNewer = (): Promise<void> => this.loadPage('newer');
+
+  readonly loadLatest = async (): Promise<void> => {
+    if (this.window?.upperBound !== Infinity && !(await this.replaceWindow(Infinity))) return;
+    if (this.store.getState().messages.length < PAGE_SIZE) await this.loadOlder();
+  };
+
+  /** Resolves to whether the window contains `sequence` afterwards. */
+  readonly loadAround = async (sequence: number): Promise<boolean> => {
+    const { window } = this;
+    const isNearby =
+      window &&
+      sequence <= window.upperBound &&
+      sequence >= window.lowerBound - MAX_EXTENSION_DISTANCE;
+    if (!isNearby) {
+      // Sequences are unique integers, so the page below `beforeSequence` reaches the target.
+      const beforeSequence = sequence + PAGE_SIZE / 2;
+      const isNearEnd = beforeSequence > (this.source.getReplica()?.latestRevision ?? 0);
+      if (!(await this.replaceWindow(isNearEnd ? Infinity : beforeSequence))) return false;
+    }
+    const { generation } = this;
+    while (generation === this.generation && this.window) {
+      if (containsSequence(this.window, sequence)) return true;
+      const { lowerBound } = this.window;
+      await this.loadOlder();
+      if (this.window?.lowerBound === lowerBound) break;
+    }
+    return false;
+  };
+
+  private startGeneration(): number {
+    this.activeLoads = {};
+    this.store.setState({ isLoadingOlder: false, isLoadingNewer: false, hasPageError: false });
+    return ++this.generation;
+  }
+
+  private getReplica(): GroupReplica {
+    const replica = this.source.getReplica();
+    if (!replica) throw new Error('The group of this conversation is not in the group list');
+    return replica;
+  }
+
+  private async replaceWindow(beforeSequence: number): Promise<boolean> {
+    const generation = this.startGeneration();
+    try {
+      await this.getReplica().readOlder(beforeSequence, (page) => {
+        // Pages of the previous window that were requested during this read are voided too.
+        if (generation !== this.generation) return;
+        this.startGeneration();
+        this.setWindow(page);
+      });
+      return this.generation === generation + 1;
+    } catch {
+      if (generation === this.generation) this.setPageError();
+      return false;
+    }
+  }
+
+  private loadPage(direction: Direction): Promise<void> {
+    const { hasOlder, hasNewer } = this.store.getState();
+    if (!(direction === 'older' ? hasOlder : hasNewer)) return Promise.resolve();
+    return (this.activeLoads[direction] ??= this.readUntilGrown(direction));
+  }
+
+  /** Reads pages until one adds a message or the window reaches the end. */
+  private async readUntilGrown(direction: Direction): Promise<void> {
+    const { generation } = this;
+    const loadingFlag = direction === 'older' ? 'isLoadingOlder' : 'isLoadingNewer';
+    let isComplete = false;
+    const onPage = (page: MessageWindow): void => {
+      if (generation !== this.generation || !this.window) return;
+      const isAtEnd = direction === 'older' ? page.lowerBound === 0 : page.upperBound === Infinity;
+      isComplete = isAtEnd || page.messages.length > 0;
+      this.setWindow(extendWindow(this.window, page));
+    };
+
+    this.store.setState({ [loadingFlag]: true, hasPageError: false });
+    if (this.store.getState().status === 'error') this.store.setState({ status: 'loading' });
+    try {
+      while (!isComplete && generation === this.generation && this.window) {
+        await this.readAdjacentPage(direction, this.window, onPage);
+      }
+    } catch {
+      if (generation === this.generation) this.setPageError();
+    }
+    if (generation !== this.generation) return;
+    delete this.activeLoads[direction];
+    this.store.setState({ [loadingFlag]: false });
+  }
+
+  private async readAdjacentPage(
+    direction: Direction,
+    { lowerBound, upperBound }: MessageWindow,
+    onPage: (page: MessageWindow) => void,
+  ): Promise<void> {
+    if (direction === 'older') await this.getReplica().readOlder(lowerBound, onPage);
+    else await this.getReplica().readNewer(upperBound, onPage);
+  }
+
+  private setPageError(): void {
+    const { status } = this.store.getState();
+    this.store.setState({ hasPageError: true, status: status === 'ready' ? 'ready' : 'error' });
+  }
+
+  private setWindow(window: MessageWindow): void {
+    const messages = applySenderNames(window.messages, this.source.getMembers() ?? []);
+    const hasOlder = window.lowerBound > 0;
+    const hasNewer = window.upperBound !== Infinity;
+    this.window = { ...window, messages };
+    this.store.setState(({ status }) => ({
+      messages,
+      hasOlder,
+      hasNewer,
+      status: messages.length > 0 || !hasOlder ? 'ready' : status,
+    }));
+  }
+}

@@ -1,0 +1,164 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { EncryptedCache } from '@platform';
+import type { ApiClient, Group, GroupList, Membership, Message, ReadMarker } from '@shared/api';
+import { logError, RetryingTask } from '@shared/async';
+import { readRecord, writeRecord } from '@shared/cache';
+
+import {
+  applyMessageToSummary,
+  applyReadMarker,
+  mergeSummary,
+  sortByActivity,
+} from './groupSummary';
+import { ReadMarkerSender } from './ReadMarkerSender';
+
+const GROUPS_KEY = 'groups';
+
+export interface GroupsState {
+  /** Most recent activity first. */
+  groups: Group[];
+  /** `error` only while no list has ever been loaded. */
+  status: 'loading' | 'ready' | 'error';
+}
+
+interface DirectoryDependencies {
+  api: ApiClient;
+  cache: EncryptedCache;
+  store: StoreApi<GroupsState>;
+  /** Called for each group of each list response, before `store` changes. */
+  onListed: (group: Group) => void;
+  onRemoved: (groupId: string) => void;
+  /** The server's revision is below one it had reached, as after restoring a backup. */
+  onRevisionDecreased: (groupId: string) => void;
+  onRefreshResult: (error: unknown) => void;
+}
+
+/** One session's group list, with previews, unread counts and read markers. */
+export class GroupDirectory {
+  private readonly refreshTask: RetryingTask;
+  private readonly readMarkers: ReadMarkerSender;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: DirectoryDependencies) {
+    const { api, store, onRefreshResult } = dependencies;
+    this.refreshTask = new RetryingTask(
+      () => this.fetchGroups(),
+      (error) => {
+        if (error && store.getState().status !== 'ready') store.setState({ status: 'error' });
+        onRefreshResult(error);
+      },
+    );
+    this.readMarkers = new ReadMarkerSender(api, (groupId) => this.recountIfUnread(groupId));
+  }
+
+  async loadCachedGroups(): Promise<void> {
+    const groups = await readRecord<Group[]>(this.dependencies.cache, GROUPS_KEY);
+    if (groups && !this.isStopped) this.dependencies.store.setState({ groups, status: 'ready' });
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.refreshTask.stop();
+    this.readMarkers.stop();
+  }
+
+  getGroup(groupId: string): Group | undefined {
+    return this.dependencies.store.getState().groups.find(({ id }) => id === groupId);
+  }
+
+  refreshGroups(): Promise<void> {
+    const { store } = this.dependencies;
+    if (store.getState().status === 'error') store.setState({ status: 'loading' });
+    return this.refreshTask.requestRun();
+  }
+
+  updateGroup(groupId: string, transform: (group: Group) => Group): void {
+    const group = this.getGroup(groupId);
+    const updated = group && transform(group);
+    if (!updated || updated === group) return;
+    const { groups } = this.dependencies.store.getState();
+    this.setGroups(groups.map((other) => (other === group ? updated : other)));
+  }
+
+  applyMessages(groupId: string, messages: Message[]): void {
+    this.updateGroup(groupId, (group) => messages.reduce(applyMessageToSummary, group));
+    const countedRevision = this.getGroup(groupId)?.revision ?? Infinity;
+    if (messages.some(({ revision }) => revision > countedRevision)) void this.refreshGroups();
+  }
+
+  /** Applies the result of a wallpaper or mute change. */
+  applyMembership({ groupId, wallpaper, mutedUntil, mutedAlways }: Membership): void {
+    this.updateGroup(groupId, (group) => ({
+      ...group,
+      membership: { ...group.membership, wallpaper, mutedUntil, mutedAlways },
+    }));
+    // A list response from before the change may still be in flight.
+    void this.refreshGroups();
+  }
+
+  applyRemoteRead(marker: ReadMarker): void {
+    this.updateGroup(marker.groupId, (group) => applyReadMarker(group, marker));
+    this.recountIfUnread(marker.groupId);
+  }
+
+  markRead(groupId: string, { id, sequence }: Pick<Message, 'id' | 'sequence'>): void {
+    if (sequence <= (this.getGroup(groupId)?.membership.lastReadSequence ?? Infinity)) return;
+    const marker = { lastReadMessageId: id, lastReadSequence: sequence };
+    this.updateGroup(groupId, (group) => applyReadMarker(group, marker));
+    this.readMarkers.scheduleSend(groupId, id);
+  }
+
+  flushReadMarkers(): void {
+    this.readMarkers.flush();
+  }
+
+  private recountIfUnread(groupId: string): void {
+    if (this.getGroup(groupId)?.unreadCount) void this.refreshGroups();
+  }
+
+  private async fetchGroups(): Promise<void> {
+    const { api, store, onListed, onRemoved } = this.dependencies;
+    const groupsAtRequest = store.getState().groups;
+    const listedGroups = (await api.get<GroupList>('/groups')).data.groups;
+    if (this.isStopped) return;
+
+    const groups = listedGroups.map((listed) => {
+      const revisionAtRequest = groupsAtRequest.find(({ id }) => id === listed.id)?.revision ?? 0;
+      return this.reconcileGroup(listed, revisionAtRequest);
+    });
+    for (const { id } of store.getState().groups) {
+      if (!groups.some((group) => group.id === id)) onRemoved(id);
+    }
+    listedGroups.forEach(onListed);
+    this.setGroups(groups);
+  }
+
+  private reconcileGroup(listed: Group, revisionAtRequest: number): Group {
+    const local = this.getGroup(listed.id);
+    if (!local) return listed;
+    if (local.membership.joinedAt !== listed.membership.joinedAt) {
+      this.dependencies.onRemoved(listed.id);
+      return listed;
+    }
+    if (listed.revision < revisionAtRequest) {
+      this.dependencies.onRevisionDecreased(listed.id);
+      return listed;
+    }
+    const { lastReadMessageId, lastReadSequence } = local.membership;
+    // The cached marker is the durable record of a read that the server has not received.
+    if (lastReadMessageId && lastReadSequence > listed.membership.lastReadSequence) {
+      this.readMarkers.scheduleSend(listed.id, lastReadMessageId);
+    }
+    // Frames overtook this response, so its count is unusable, and the local one may be outdated.
+    if (listed.revision < local.revision && local.unreadCount > 0) void this.refreshGroups();
+    return mergeSummary(local, listed);
+  }
+
+  private setGroups(unsorted: Group[]): void {
+    if (this.isStopped) return;
+    const groups = sortByActivity(unsorted);
+    writeRecord(this.dependencies.cache, GROUPS_KEY, groups).catch(logError);
+    this.dependencies.store.setState({ groups, status: 'ready' });
+  }
+}
