@@ -88,28 +88,28 @@ export function createServices(
     queryClient.clear();
   }
 
-  realtime.readinessChanged.subscribe((isReady) => connection.setFailing('socket', !isReady));
+  realtime.readinessChanged.subscribe(isReady => connection.setFailing('socket', !isReady));
   realtime.subscribe('session.ready', () => userRefresh?.requestRun());
   realtime.subscribe('user.changed', ({ data }) => {
     if (data.userId === session.store.getState().user?.id) void userRefresh?.requestRun();
   });
-  sync.messagesReceived.subscribe((messages) => {
+  sync.messagesReceived.subscribe(messages => {
     outbox.applyMessages(messages);
     drafts.updateQuotes(messages);
   });
-  events.groupRemoved.subscribe((groupId) => {
+  events.groupRemoved.subscribe(groupId => {
     outbox.discardGroup(groupId);
     drafts.clearDraft(groupId);
   });
 
   const subscriptions = [
-    platform.network.subscribe((isOnline) => {
+    platform.network.subscribe(isOnline => {
       connection.setOnline(isOnline);
       realtime.setOnline(isOnline);
       outbox.reconcile();
       if (isOnline) signOutQueue.flush();
     }),
-    platform.lifecycle.subscribe((isForeground) => {
+    platform.lifecycle.subscribe(isForeground => {
       if (isForeground) realtime.checkConnection();
       else sync.flushReadMarkers();
     }),
@@ -131,7 +131,7 @@ export function createServices(
       outbox,
     },
     stop: () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      subscriptions.forEach(unsubscribe => unsubscribe());
       signOutQueue.stop();
       stopSessionWork();
     },

@@ -6,7 +6,7 @@ import { createServices, type RunningServices, type Transport } from './createSe
 
 export type { Transport } from './createServices';
 
-const NETWORK_TRANSPORT: Transport = { openSocket: (url) => new WebSocket(url) };
+const NETWORK_TRANSPORT: Transport = { openSocket: url => new WebSocket(url) };
 
 /** The parts of features that run without React. Each returns the function that stops it. */
 const FEATURE_STARTERS: ((services: Services) => Unsubscribe)[] = [];
@@ -26,10 +26,10 @@ export function getServices(
   if (instance) return instance.services;
 
   const { services, stop } = createServices(platform, config, transport);
-  const featureStops = FEATURE_STARTERS.map((startFeature) => startFeature(services));
+  const featureStops = FEATURE_STARTERS.map(startFeature => startFeature(services));
   instances.set(platform, {
     services,
-    stop: () => [...featureStops, stop].forEach((stopPart) => stopPart()),
+    stop: () => [...featureStops, stop].forEach(stopPart => stopPart()),
   });
   void services.session.restoreSession();
   return services;

@@ -33,7 +33,7 @@ export function createApiClient(options: ApiClientOptions): {
   const activeRequests = new Map<unknown, AbortController>();
 
   api.interceptors.request.use(
-    (request) => {
+    request => {
       const { serverUrl, token } = options.getCredentials();
       if (request.baseURL === undefined) {
         request.baseURL = serverUrl;
@@ -51,7 +51,7 @@ export function createApiClient(options: ApiClientOptions): {
   );
 
   api.interceptors.response.use(
-    (response) => {
+    response => {
       activeRequests.delete(response.config.signal);
       return response;
     },
@@ -60,14 +60,15 @@ export function createApiClient(options: ApiClientOptions): {
       activeRequests.delete(request?.signal);
       const apiError = toApiError(error, options.isOnline());
       const { token } = options.getCredentials();
-      const hasCurrentToken = token && request?.headers.Authorization === formatAuthorization(token);
+      const hasCurrentToken =
+        token && request?.headers.Authorization === formatAuthorization(token);
       if (apiError.status === 401 && hasCurrentToken) options.onUnauthorized();
       throw apiError;
     },
   );
 
   function cancelRequests(): void {
-    activeRequests.forEach((controller) => controller.abort());
+    activeRequests.forEach(controller => controller.abort());
     activeRequests.clear();
   }
 

@@ -18,7 +18,7 @@ export class Emitter<Event = void> {
   /** Calls every listener synchronously. Resolves when the promises that they return settle. */
   async emit(event: Event): Promise<void> {
     await Promise.all(
-      [...this.listeners].map(async (listener) => {
+      [...this.listeners].map(async listener => {
         try {
           await listener(event);
         } catch (error) {

@@ -10,7 +10,7 @@ export async function readRecords<Value>(
   range: CacheRange,
 ): Promise<Value[]> {
   const entries = await cache.readRange(range);
-  return entries.map((entry) => JSON.parse(entry.value) as Value);
+  return entries.map(entry => JSON.parse(entry.value) as Value);
 }
 
 export function createPutOperation(key: string, record: unknown): CacheOperation {

@@ -33,7 +33,7 @@ export function ConnectionBanner({ className }: { className?: string }): ReactEl
         size={16}
         color="warning"
       />
-      <Text variant="label" color="warning" className="shrink">
+      <Text variant="secondaryMedium" color="warning" className="shrink">
         {text}
       </Text>
     </View>

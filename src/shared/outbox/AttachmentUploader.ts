@@ -53,7 +53,7 @@ export class AttachmentUploader {
   /** Cancels the upload that can no longer continue, and starts the next one. */
   reconcile(isOnline: boolean): void {
     const waiting = this.dependencies.storage.entries.filter(
-      (entry) => isOnline && entry.state === 'pending' && needsUpload(entry),
+      entry => isOnline && entry.state === 'pending' && needsUpload(entry),
     );
     if (waiting.some(({ clientId }) => clientId === this.upload?.clientId)) return;
     this.endAttempt();

@@ -26,7 +26,7 @@ export class MessageSender {
   /** Ends the attempts that are over, and starts the next entry of each idle group. */
   reconcile(): void {
     const sendable = this.realtime.isReady
-      ? this.storage.entries.filter((entry) => entry.state === 'pending' && !needsUpload(entry))
+      ? this.storage.entries.filter(entry => entry.state === 'pending' && !needsUpload(entry))
       : [];
     for (const [groupId, attempt] of this.attemptsByGroup) {
       if (sendable.some(({ clientId }) => clientId === attempt.clientId)) continue;

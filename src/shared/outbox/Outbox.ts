@@ -130,13 +130,13 @@ export class Outbox {
   /** Brings timeouts, sends and uploads in line with the entries and the connection. */
   reconcile(): void {
     const pending = this.storage.entries.filter(({ state }) => state === 'pending');
-    const overdue = pending.filter((entry) => this.getDeadlineMs(entry) <= Date.now());
+    const overdue = pending.filter(entry => this.getDeadlineMs(entry) <= Date.now());
     // The update calls this method again.
     if (overdue[0]) return this.storage.updateEntry(overdue[0].clientId, { state: 'failed' });
 
     this.sender.reconcile();
     this.uploader.reconcile(this.dependencies.connection.isOnline);
-    const nextDeadlineMs = Math.min(...pending.map((entry) => this.getDeadlineMs(entry)));
+    const nextDeadlineMs = Math.min(...pending.map(entry => this.getDeadlineMs(entry)));
     if (nextDeadlineMs === Infinity) this.timeoutTimer.cancel();
     else this.timeoutTimer.start(nextDeadlineMs - Date.now(), () => this.reconcile());
   }
@@ -183,11 +183,11 @@ export class Outbox {
     const ownedPaths = this.storage.entries.flatMap(getFilePaths);
     const paths = files.map(({ name }) => `${OUTBOX_DIRECTORY}/${name}`);
     await this.deleteFiles(
-      paths.filter((path) => !ownedPaths.some((ownedPath) => ownedPath.startsWith(path))),
+      paths.filter(path => !ownedPaths.some(ownedPath => ownedPath.startsWith(path))),
     );
   }
 
   private async deleteFiles(paths: string[]): Promise<void> {
-    await Promise.all(paths.map((path) => this.dependencies.platform.files.deletePath(path)));
+    await Promise.all(paths.map(path => this.dependencies.platform.files.deletePath(path)));
   }
 }

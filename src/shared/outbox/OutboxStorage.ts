@@ -33,7 +33,7 @@ export class OutboxStorage {
   }
 
   findEntry(clientId: string): OutboxEntry | undefined {
-    return this.entries.find((entry) => entry.clientId === clientId);
+    return this.entries.find(entry => entry.clientId === clientId);
   }
 
   appendEntry(fields: Omit<OutboxEntry, 'queueIndex'>): void {
@@ -45,12 +45,12 @@ export class OutboxStorage {
     const entry = this.findEntry(clientId);
     if (!entry) return;
     const updated = { ...entry, ...changes };
-    const entries = this.entries.map((other) => (other === entry ? updated : other));
+    const entries = this.entries.map(other => (other === entry ? updated : other));
     this.commit(clientId, updated, entries);
   }
 
   removeEntry(clientId: string): void {
-    const entries = this.entries.filter((entry) => entry.clientId !== clientId);
+    const entries = this.entries.filter(entry => entry.clientId !== clientId);
     this.commit(clientId, null, entries);
   }
 

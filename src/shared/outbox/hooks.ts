@@ -8,13 +8,13 @@ import type { OutboxEntry } from './outboxEntry';
 export function useOutboxEntries(groupId: string): OutboxEntry[] {
   return useStore(
     useServices().outbox.store,
-    useShallow(({ entries }) => entries.filter((entry) => entry.groupId === groupId)),
+    useShallow(({ entries }) => entries.filter(entry => entry.groupId === groupId)),
   );
 }
 
 /** Returns a fraction from 0 to 1, or null while the entry is not being uploaded. */
 export function useUploadProgress(clientId: string): number | null {
-  return useStore(useServices().outbox.progressStore, (progress) =>
+  return useStore(useServices().outbox.progressStore, progress =>
     progress.clientId === clientId ? progress.fraction : null,
   );
 }

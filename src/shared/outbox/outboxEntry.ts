@@ -43,5 +43,5 @@ export function needsUpload(entry: OutboxEntry): boolean {
 }
 
 export function getFilePaths({ attachment }: OutboxEntry): string[] {
-  return [attachment?.path, attachment?.thumbnailPath].filter((path) => path !== undefined);
+  return [attachment?.path, attachment?.thumbnailPath].filter(path => path !== undefined);
 }

@@ -47,7 +47,7 @@ export class RealtimeClient {
     listener: (frame: FrameOfType<Type>) => unknown,
   ): Unsubscribe {
     return this.frames.subscribe(
-      (frame) => frame.type === type && listener(frame as FrameOfType<Type>),
+      frame => frame.type === type && listener(frame as FrameOfType<Type>),
     );
   }
 
@@ -96,11 +96,11 @@ export class RealtimeClient {
       const frame: ClientFrame = { type: 'session.authenticate', data: { token } };
       socket.send(JSON.stringify(frame));
     };
-    socket.onmessage = (event) => {
+    socket.onmessage = event => {
       const frame = socket === this.socket ? parseFrame(event.data) : null;
       if (frame) this.handleFrame(frame);
     };
-    socket.onclose = (event) => {
+    socket.onclose = event => {
       if (socket !== this.socket) return;
       if (event.code === SESSION_ENDED_CLOSE_CODE) this.dependencies.onSessionRevoked();
       else this.scheduleReconnect();

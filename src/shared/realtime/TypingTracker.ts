@@ -51,7 +51,7 @@ export class TypingTracker {
     this.expiryTimers.get(key)?.cancel();
     if (!this.expiryTimers.delete(key)) return;
     this.store.setState(({ typists }) => ({
-      typists: typists.filter((typist) => typist.groupId !== groupId || typist.userId !== userId),
+      typists: typists.filter(typist => typist.groupId !== groupId || typist.userId !== userId),
     }));
   }
 

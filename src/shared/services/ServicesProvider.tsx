@@ -36,7 +36,11 @@ interface ServicesProviderProps {
 }
 
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  return <ServicesContext.Provider value={services}><QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider></ServicesContext.Provider>;
+  return (
+    <ServicesContext.Provider value={services}>
+      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+    </ServicesContext.Provider>
+  );
 }
 
 export function useServices(): Services {

@@ -41,7 +41,7 @@ export class SignOutQueue {
 
   private async sendAll(): Promise<void> {
     const signOuts = await this.readPending();
-    await Promise.all(signOuts.map((signOut) => this.sendSignOut(signOut)));
+    await Promise.all(signOuts.map(signOut => this.sendSignOut(signOut)));
   }
 
   private async sendSignOut({ deviceId, serverUrl, token }: PendingSignOut): Promise<void> {

@@ -12,7 +12,7 @@ export function useSession<Selection>(selector: (state: SessionState) => Selecti
 
 /** Keeps returning the last user while a signed-in screen unmounts after the session's end. */
 export function useCurrentUser(): User {
-  const user = useSession((state) => state.user);
+  const user = useSession(state => state.user);
   const [lastUser, setLastUser] = useState(user);
   if (user && user !== lastUser) setLastUser(user);
   const currentUser = user ?? lastUser;

@@ -134,7 +134,7 @@ export class Conversation {
   private async replaceWindow(beforeSequence: number): Promise<boolean> {
     const generation = this.startGeneration();
     try {
-      await this.getReplica().readOlder(beforeSequence, (page) => {
+      await this.getReplica().readOlder(beforeSequence, page => {
         // Pages of the previous window that were requested during this read are voided too.
         if (generation !== this.generation) return;
         this.startGeneration();

@@ -43,7 +43,9 @@ export class DraftStore {
     const draft = { ...this.getDraft(groupId), ...changes };
     const isEmpty = draft.text === '' && draft.replyTo === null;
     this.store.setState({ [groupId]: isEmpty ? EMPTY_DRAFT : draft });
-    writeRecord(this.cache, KEY_PREFIX + groupId, isEmpty ? null : [groupId, draft]).catch(logError);
+    writeRecord(this.cache, KEY_PREFIX + groupId, isEmpty ? null : [groupId, draft]).catch(
+      logError,
+    );
   }
 
   clearDraft(groupId: string): void {

@@ -44,12 +44,12 @@ export class GroupDirectory {
     const { api, store, onRefreshResult } = dependencies;
     this.refreshTask = new RetryingTask(
       () => this.fetchGroups(),
-      (error) => {
+      error => {
         if (error && store.getState().status !== 'ready') store.setState({ status: 'error' });
         onRefreshResult(error);
       },
     );
-    this.readMarkers = new ReadMarkerSender(api, (groupId) => this.recountIfUnread(groupId));
+    this.readMarkers = new ReadMarkerSender(api, groupId => this.recountIfUnread(groupId));
   }
 
   async loadCachedGroups(): Promise<void> {
@@ -78,18 +78,18 @@ export class GroupDirectory {
     const updated = group && transform(group);
     if (!updated || updated === group) return;
     const { groups } = this.dependencies.store.getState();
-    this.setGroups(groups.map((other) => (other === group ? updated : other)));
+    this.setGroups(groups.map(other => (other === group ? updated : other)));
   }
 
   applyMessages(groupId: string, messages: Message[]): void {
-    this.updateGroup(groupId, (group) => messages.reduce(applyMessageToSummary, group));
+    this.updateGroup(groupId, group => messages.reduce(applyMessageToSummary, group));
     const countedRevision = this.getGroup(groupId)?.revision ?? Infinity;
     if (messages.some(({ revision }) => revision > countedRevision)) void this.refreshGroups();
   }
 
   /** Applies the result of a wallpaper or mute change. */
   applyMembership({ groupId, wallpaper, mutedUntil, mutedAlways }: Membership): void {
-    this.updateGroup(groupId, (group) => ({
+    this.updateGroup(groupId, group => ({
       ...group,
       membership: { ...group.membership, wallpaper, mutedUntil, mutedAlways },
     }));
@@ -98,14 +98,14 @@ export class GroupDirectory {
   }
 
   applyRemoteRead(marker: ReadMarker): void {
-    this.updateGroup(marker.groupId, (group) => applyReadMarker(group, marker));
+    this.updateGroup(marker.groupId, group => applyReadMarker(group, marker));
     this.recountIfUnread(marker.groupId);
   }
 
   markRead(groupId: string, { id, sequence }: Pick<Message, 'id' | 'sequence'>): void {
     if (sequence <= (this.getGroup(groupId)?.membership.lastReadSequence ?? Infinity)) return;
     const marker = { lastReadMessageId: id, lastReadSequence: sequence };
-    this.updateGroup(groupId, (group) => applyReadMarker(group, marker));
+    this.updateGroup(groupId, group => applyReadMarker(group, marker));
     this.readMarkers.scheduleSend(groupId, id);
   }
 
@@ -123,12 +123,12 @@ export class GroupDirectory {
     const listedGroups = (await api.get<GroupList>('/groups')).data.groups;
     if (this.isStopped) return;
 
-    const groups = listedGroups.map((listed) => {
+    const groups = listedGroups.map(listed => {
       const revisionAtRequest = groupsAtRequest.find(({ id }) => id === listed.id)?.revision ?? 0;
       return this.reconcileGroup(listed, revisionAtRequest);
     });
     for (const { id } of store.getState().groups) {
-      if (!groups.some((group) => group.id === id)) onRemoved(id);
+      if (!groups.some(group => group.id === id)) onRemoved(id);
     }
     listedGroups.forEach(onListed);
     this.setGroups(groups);

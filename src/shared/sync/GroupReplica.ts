@@ -62,7 +62,7 @@ export class GroupReplica {
 
   /** Applies a message from a frame or an HTTP result. A revision gap starts a catch-up. */
   async applyMessage(message: Message): Promise<void> {
-    await this.withRange((range) => {
+    await this.withRange(range => {
       const isNext = message.revision === range.syncedRevision + 1;
       return this.commit([message], range, isNext ? { syncedRevision: message.revision } : {});
     }).finally(() => this.catchUpIfBehind(message.revision));
@@ -110,7 +110,7 @@ export class GroupReplica {
     bounds: Omit<MessageWindow, 'messages'>,
     onPage: PageHandler,
   ): Promise<void> {
-    await this.withRange((range) => {
+    await this.withRange(range => {
       onPage({ messages: page.messages, ...bounds });
       const isAdjacent = bounds.upperBound + 1 >= range.oldestSequence;
       const extension = {
@@ -131,7 +131,7 @@ export class GroupReplica {
 
   private async readMissingData(): Promise<void> {
     for (;;) {
-      const range = await this.withRange((current) => Promise.resolve(current));
+      const range = await this.withRange(current => Promise.resolve(current));
       if (range.syncedRevision < this.latestRevision) await this.readChanges(range.syncedRevision);
       // The newest page is stored ahead of use, so that the group opens offline.
       else if (!range.hasLoadedHistory) await this.readOlder(range.oldestSequence, () => undefined);
@@ -144,7 +144,7 @@ export class GroupReplica {
     if (page.revision <= afterRevision) {
       throw new Error(`Group ${this.groupId} has no change after revision ${afterRevision}`);
     }
-    await this.withRange((range) => {
+    await this.withRange(range => {
       // A late history page may have moved syncedRevision below afterRevision during the request.
       const isContiguous = afterRevision <= range.syncedRevision;
       const syncedRevision = Math.max(range.syncedRevision, isContiguous ? page.revision : 0);

@@ -59,7 +59,7 @@ export class MessageCache {
     const updates = new Map<number, Message>();
     const storable = messages.filter(({ sequence }) => sequence >= nextRange.oldestSequence);
     await Promise.all(
-      storable.map(async (message) => {
+      storable.map(async message => {
         const { sequence } = message;
         const mayBeCached = sequence >= range.oldestSequence && sequence <= range.newestSequence;
         const cached = mayBeCached ? await this.readMessage(sequence) : null;
@@ -69,14 +69,14 @@ export class MessageCache {
     );
     await this.addQuoteUpdates(messages, updates);
     return [
-      ...[...updates.values()].flatMap((message) => this.createPutOperations(message)),
+      ...[...updates.values()].flatMap(message => this.createPutOperations(message)),
       createPutOperation(`${this.prefix}range`, nextRange),
     ];
   }
 
   private async addQuoteUpdates(messages: Message[], updates: Map<number, Message>): Promise<void> {
     await Promise.all(
-      [...getChangedQuotes(messages).values()].map(async (quote) => {
+      [...getChangedQuotes(messages).values()].map(async quote => {
         const prefix = this.getRepliesPrefix(quote.sequence);
         for (const sequence of await readRecords<number>(this.cache, { prefix })) {
           const reply = updates.get(sequence) ?? (await this.readMessage(sequence));

@@ -49,7 +49,7 @@ export class SyncEngine {
 
   constructor(private readonly dependencies: SyncDependencies) {
     this.members = new MemberWatcher(dependencies.api, (groupId, members) => {
-      this.directory?.updateGroup(groupId, (group) => ({ ...group, members }));
+      this.directory?.updateGroup(groupId, group => ({ ...group, members }));
       this.conversations.get(groupId)?.refreshSenderNames();
     });
     this.subscribeToFrames(dependencies.realtime);
@@ -60,17 +60,17 @@ export class SyncEngine {
     const directory = new GroupDirectory({
       ...this.dependencies,
       store: this.store,
-      onListed: (group) => this.catchUpListedGroup(group),
-      onRemoved: (groupId) => {
+      onListed: group => this.catchUpListedGroup(group),
+      onRemoved: groupId => {
         void this.dependencies.events.groupRemoved.emit(groupId);
         this.eraseMessages(groupId);
       },
-      onRevisionDecreased: (groupId) => this.eraseMessages(groupId),
-      onRefreshResult: (error) => this.reportResult('groups', error),
+      onRevisionDecreased: groupId => this.eraseMessages(groupId),
+      onRefreshResult: error => this.reportResult('groups', error),
     });
     this.directory = directory;
     await directory.loadCachedGroups().catch(logError);
-    this.store.getState().groups.forEach((group) => this.ensureReplica(group));
+    this.store.getState().groups.forEach(group => this.ensureReplica(group));
     void directory.refreshGroups();
   }
 
@@ -78,9 +78,9 @@ export class SyncEngine {
     this.directory?.stop();
     this.directory = null;
     this.members.stopAll();
-    this.replicas.forEach((replica) => replica.dispose());
+    this.replicas.forEach(replica => replica.dispose());
     this.replicas.clear();
-    this.conversations.forEach((conversation) => conversation.reset());
+    this.conversations.forEach(conversation => conversation.reset());
     this.store.setState(INITIAL_STATE);
   }
 
@@ -160,8 +160,8 @@ export class SyncEngine {
     if (!replica) {
       replica = new GroupReplica(group, {
         ...this.dependencies,
-        onMessages: (messages) => this.distributeMessages(group.id, messages),
-        onCatchUpResult: (error) => this.reportResult(group.id, error),
+        onMessages: messages => this.distributeMessages(group.id, messages),
+        onCatchUpResult: error => this.reportResult(group.id, error),
       });
       this.replicas.set(group.id, replica);
     }
@@ -185,7 +185,9 @@ export class SyncEngine {
     this.replicas.delete(groupId);
     this.conversations.get(groupId)?.reset();
     connection.setFailing(groupId, false);
-    cache.writeBatch([{ type: 'deletePrefix', prefix: getGroupKeyPrefix(groupId) }]).catch(logError);
+    cache
+      .writeBatch([{ type: 'deletePrefix', prefix: getGroupKeyPrefix(groupId) }])
+      .catch(logError);
   }
 
   private reportResult(source: string, error: unknown): void {

@@ -35,7 +35,7 @@ export function useConversation(groupId: string): ConversationView {
   useEffect(() => conversation.open(), [conversation]);
   const state = useStore(
     conversation.store,
-    useShallow((current) => current),
+    useShallow(current => current),
   );
   return useMemo(() => {
     const { loadOlder, loadNewer, loadAround, loadLatest } = conversation;
@@ -44,5 +44,5 @@ export function useConversation(groupId: string): ConversationView {
 }
 
 export function useDraft(groupId: string): Draft {
-  return useStore(useServices().drafts.store, (drafts) => drafts[groupId] ?? EMPTY_DRAFT);
+  return useStore(useServices().drafts.store, drafts => drafts[groupId] ?? EMPTY_DRAFT);
 }

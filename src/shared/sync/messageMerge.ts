@@ -9,8 +9,8 @@ export function toQuote(message: Message): Quote {
 export function getChangedQuotes(messages: Message[]): Map<string, Quote> {
   return new Map(
     messages
-      .filter((message) => message.editedAt !== null || message.deletedAt !== null)
-      .map((message) => [message.id, toQuote(message)]),
+      .filter(message => message.editedAt !== null || message.deletedAt !== null)
+      .map(message => [message.id, toQuote(message)]),
   );
 }
 

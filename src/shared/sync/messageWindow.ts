@@ -39,9 +39,9 @@ export function mergeIntoWindow(window: MessageWindow, incoming: Message[]): Mes
   const unmerged = new Map(
     incoming
       .filter(({ sequence }) => containsSequence(window, sequence))
-      .map((message) => [message.sequence, message]),
+      .map(message => [message.sequence, message]),
   );
-  const merged = mapMessages(window.messages, (known) => {
+  const merged = mapMessages(window.messages, known => {
     const update = unmerged.get(known.sequence);
     if (update) unmerged.delete(known.sequence);
     return applyChangedQuotes(update ? mergeMessage(known, update) : known, changedQuotes);
@@ -65,7 +65,7 @@ export function applySenderNames(messages: Message[], members: GroupMember[]): M
     return senderName === item.senderName ? item : { ...item, senderName };
   }
 
-  return mapMessages(messages, (message) => {
+  return mapMessages(messages, message => {
     const replyTo = message.replyTo && renameSender(message.replyTo);
     return renameSender(replyTo === message.replyTo ? message : { ...message, replyTo });
   });
