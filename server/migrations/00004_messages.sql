@@ -61,3 +61,13 @@ BEGIN
 END
 $$;
 -- +goose StatementEnd
+
+CREATE VIEW message_details AS
+SELECT id, group_id, sender_id, client_id, sequence, revision, kind, text, reply_to_id, media_id,
+    media_purged, view_once, created_at, edited_at, deleted_at, removed_by_admin,
+    (SELECT display_name FROM users WHERE users.id = messages.sender_id)::text AS sender_name,
+    (
+        SELECT json_agg(json_build_object('userId', user_id, 'emoji', emoji) ORDER BY reactions.created_at, user_id)
+        FROM reactions WHERE reactions.message_id = messages.id
+    )::json AS reactions
+FROM messages;

@@ -11,10 +11,15 @@ import (
 
 	"porchlight/server/internal/clock"
 	"porchlight/server/internal/config"
+	"porchlight/server/internal/groups"
 	"porchlight/server/internal/httpapi"
 	"porchlight/server/internal/jobs"
 	"porchlight/server/internal/mail"
+	"porchlight/server/internal/media/filestore"
+	"porchlight/server/internal/messages"
 	"porchlight/server/internal/realtime"
+	"porchlight/server/internal/reminders"
+	"porchlight/server/internal/search"
 	"porchlight/server/internal/session"
 	"porchlight/server/internal/sms"
 )
@@ -41,6 +46,13 @@ type App struct {
 func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 	hub := realtime.NewHub()
 	authenticator := session.NewAuthenticator(pool, dependencies.Clock)
+	files, err := filestore.Open(dependencies.Config.MediaDirectory, dependencies.Logger)
+	if err != nil {
+		return nil, err
+	}
+	messageService := messages.NewService(pool, dependencies.Clock, hub, files, dependencies.Config.MessagesPerMinute)
+	searchService := search.NewService(pool, dependencies.Clock)
+	reminderService := reminders.NewService(pool, dependencies.Clock, dependencies.Mail)
 
 	handler, err := httpapi.NewHTTPHandler(&httpapi.Handler{
 		Config:        dependencies.Config,
@@ -48,12 +60,25 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 		Logger:        dependencies.Logger,
 		Pool:          pool,
 		Authenticator: authenticator,
+		Groups:        groups.NewService(pool, dependencies.Clock, hub, files),
+		Messages:      messageService,
+		Search:        searchService,
+		Socket: &realtime.Handler{
+			Hub:           hub,
+			Authenticator: authenticator,
+			Messenger:     messageService,
+			Timeouts:      realtime.DefaultTimeouts,
+			Logger:        dependencies.Logger,
+		},
 	})
 	if err != nil {
 		return nil, err
 	}
 
-	scheduler := jobs.NewScheduler(dependencies.Logger, []jobs.Periodic{})
+	scheduler := jobs.NewScheduler(dependencies.Logger, []jobs.Periodic{
+		{Name: "update search index", Schedule: "@every 5m", Run: searchService.UpdateIndex},
+		{Name: "send reminders", Schedule: "@every 5m", Run: reminderService.SendDueReminders},
+	})
 	return &App{Handler: handler, hub: hub, scheduler: scheduler}, nil
 }
 

@@ -14,6 +14,9 @@ import (
 	"porchlight/server/api"
 	"porchlight/server/internal/clock"
 	"porchlight/server/internal/config"
+	"porchlight/server/internal/groups"
+	"porchlight/server/internal/messages"
+	"porchlight/server/internal/search"
 	"porchlight/server/internal/session"
 )
 
@@ -26,6 +29,10 @@ type Handler struct {
 	Logger        *slog.Logger
 	Pool          *pgxpool.Pool
 	Authenticator *session.Authenticator
+	Groups        *groups.Service
+	Messages      *messages.Service
+	Search        *search.Service
+	Socket        http.Handler
 }
 
 // NewHTTPHandler returns the HTTP handler for all of handler's operations.

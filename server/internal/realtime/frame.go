@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"math"
 
 	"github.com/google/uuid"
 
@@ -62,7 +61,7 @@ func parseMessage(data json.RawMessage) (uuid.UUID, api.NewMessage, error) {
 func buildRejection(clientID uuid.UUID, refusal *apperror.Error) api.RejectedFrame {
 	rejection := api.MessageRejection{ClientID: clientID, Status: refusal.HTTPStatus(), Code: refusal.Code}
 	if refusal.RetryAfter > 0 {
-		rejection.RetryAfterSeconds = new(int(math.Ceil(refusal.RetryAfter.Seconds())))
+		rejection.RetryAfterSeconds = new(refusal.RetryAfterSeconds())
 	}
 	return api.RejectedFrame{Type: api.RejectedFrameTypeMessageRejected, Data: rejection}
 }

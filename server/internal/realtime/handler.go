@@ -3,7 +3,6 @@ package realtime
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"log/slog"
 	"net/http"
 	"runtime/debug"
@@ -60,7 +59,7 @@ type Handler struct {
 func (h *Handler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	writer := &upgradeWriter{ResponseWriter: w}
 	// The credential is a token in the first frame, never a cookie, so the origin grants nothing.
-	connection, err := websocket.Accept(writer, r, &websocket.AcceptOptions{OriginPatterns: []string{"*"}})
+	connection, err := websocket.Accept(writer, r, &websocket.AcceptOptions{InsecureSkipVerify: true})
 	if err != nil {
 		return // Accept has written the response.
 	}
@@ -181,11 +180,11 @@ func (h *Handler) startTyping(ctx context.Context, caller session.Caller, data j
 	}
 }
 
-// toRefusal logs an internal failure and hides it behind a status that the app retries.
+// toRefusal returns what the app may see of err, and logs an internal failure.
 func (h *Handler) toRefusal(err error) *apperror.Error {
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
-		return refusal
+	refusal := apperror.Classify(err)
+	if refusal.HTTPStatus() >= http.StatusInternalServerError {
+		h.Logger.Error("socket operation failed", "error", err)
 	}
-	h.Logger.Error("socket operation failed", "error", err)
-	return apperror.New(api.ErrorCodeServiceUnavailable, "the operation failed and can be retried")
+	return refusal
 }

@@ -53,8 +53,11 @@ ORDER BY lower(users.display_name), users.id;
 
 -- name: InsertMembership :execrows
 -- The read marker starts at the group's revision, so the history is not unread.
-INSERT INTO memberships (group_id, user_id, can_post, can_download, last_read_sequence, joined_at)
-SELECT @group_id, users.id, @can_post, @can_download, @last_read_sequence, @joined_at
+INSERT INTO memberships (
+    group_id, user_id, can_post, can_download, last_read_sequence, joined_at, last_read_message_id
+)
+SELECT @group_id, users.id, @can_post, @can_download, @last_read_sequence, @joined_at,
+    (SELECT messages.id FROM messages WHERE messages.group_id = @group_id ORDER BY messages.sequence DESC LIMIT 1)
 FROM users WHERE users.id = @user_id
 ON CONFLICT DO NOTHING;
 
@@ -77,3 +80,9 @@ DELETE FROM memberships WHERE group_id = @group_id AND user_id = @user_id;
 
 -- name: ListAdminChangeRecipients :many
 SELECT id FROM users WHERE role = 'admin' AND status = 'active';
+
+-- name: GetGroupMember :one
+SELECT sqlc.embed(memberships), users.display_name, users.role, users.status
+FROM memberships
+JOIN users ON users.id = memberships.user_id
+WHERE memberships.group_id = @group_id AND memberships.user_id = @user_id;
