@@ -26,18 +26,16 @@ interface Cell extends CardRow {
 }
 
 function createCells({ key, title, titleTrailing, rows }: CardSection): Cell[] {
-  const rowCells = rows.map(
-    (row, rowIndex): Cell => ({
-      key: `${key}/${row.key}`,
-      type: 'row',
-      content: row.content,
-      className: clsx(
-        'overflow-hidden bg-card',
-        rowIndex === 0 && 'rounded-t-card',
-        rowIndex === rows.length - 1 && 'mb-5 rounded-b-card',
-      ),
-    }),
-  );
+  const rowCells = rows.map((row, rowIndex): Cell => ({
+    key: `${key}/${row.key}`,
+    type: 'row',
+    content: row.content,
+    className: clsx(
+      'overflow-hidden bg-card',
+      rowIndex === 0 && 'rounded-t-card',
+      rowIndex === rows.length - 1 && 'mb-5 rounded-b-card',
+    ),
+  }));
   if (title === undefined || rows.length === 0) return rowCells;
   const label = <SectionLabel title={title} trailing={titleTrailing} />;
   return [{ key, type: 'label', content: label }, ...rowCells];

@@ -1,2 +1,3 @@
 export type * from './routes';
 export * from './useAppNavigation';
+export * from './useCloseScreen';
