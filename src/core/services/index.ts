@@ -1,4 +1,6 @@
 import type { AppConfig } from '@config/appConfig';
+import { startLocationReporting } from '@features/location';
+import { startWallpaperCleanup } from '@features/wallpaper';
 import type { Platform, Unsubscribe } from '@platform';
 import type { Services } from '@shared/services';
 
@@ -9,7 +11,10 @@ export type { Transport } from './createServices';
 const NETWORK_TRANSPORT: Transport = { openSocket: url => new WebSocket(url) };
 
 /** The parts of features that run without React. Each returns the function that stops it. */
-const FEATURE_STARTERS: ((services: Services) => Unsubscribe)[] = [];
+const FEATURE_STARTERS: ((services: Services) => Unsubscribe)[] = [
+  startLocationReporting,
+  startWallpaperCleanup,
+];
 
 const instances = new WeakMap<Platform, RunningServices>();
 

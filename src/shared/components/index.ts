@@ -24,6 +24,7 @@ export * from './Logo';
 export * from './MessagePreview';
 export * from './OptionRow';
 export * from './PageFooter';
+export * from './PermissionSheet';
 export * from './PressableScale';
 export * from './ProfileHeader';
 export * from './Screen';

@@ -1,4 +1,5 @@
 export * from './useAndroidBackButton';
 export * from './useDateFormats';
+export * from './useNow';
 export * from './usePlatform';
 export * from './useRequiredContext';

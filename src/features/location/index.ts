@@ -1,0 +1,3 @@
+export { LocationSettingRow } from './components/LocationSettingRow';
+export { LocationConsentScreen } from './screens/LocationConsentScreen';
+export { startLocationReporting } from './services/locationReporting';
