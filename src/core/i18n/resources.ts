@@ -1,6 +1,16 @@
+import auth from '@features/auth/locales/en.json';
+import chats from '@features/chats/locales/en.json';
+import location from '@features/location/locales/en.json';
+import settings from '@features/settings/locales/en.json';
+import wallpaper from '@features/wallpaper/locales/en.json';
 import common from '@shared/locales/en.json';
 
 /** One namespace per feature, beside the default `common`. */
 export const englishResources = {
   common,
+  auth,
+  chats,
+  location,
+  settings,
+  wallpaper,
 };

@@ -22,6 +22,7 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './Logo';
 export * from './MessagePreview';
+export * from './Notice';
 export * from './OptionRow';
 export * from './PageFooter';
 export * from './PermissionSheet';

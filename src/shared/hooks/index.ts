@@ -1,5 +1,6 @@
 export * from './useAndroidBackButton';
 export * from './useDateFormats';
+export * from './useIsTallWindow';
 export * from './useNow';
 export * from './usePlatform';
 export * from './useRequiredContext';

@@ -10,7 +10,9 @@ export type TabRoutes = {
 /** Every screen and its parameters, so that features navigate without importing each other. */
 export type RootRoutes = {
   // Signed out
-  Welcome: undefined;
+  Welcome: { link?: { code: string; serverUrl: string } } | undefined;
+  ServerAddress: { serverUrl: string };
+  CodeEntry: { contact: string; invitationCode?: string; resendAtMs: number };
 
   // Signed in
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -27,6 +29,8 @@ export type RootRoutes = {
   Search: { groupId?: string } | undefined;
 
   // Settings
+  DisplayName: undefined;
+  MyDevices: undefined;
   Wallpaper: { groupId?: string } | undefined;
 
   // Administration

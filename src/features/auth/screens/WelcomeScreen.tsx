@@ -1,19 +1,84 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Logo, Screen, Text } from '@shared/components';
+import { Button, ErrorText, FormContent, FormTextField, Notice, Screen } from '@shared/components';
+import { formatInvitationCode } from '@shared/forms';
+import type { ScreenProps } from '@shared/navigation';
+import { useSession } from '@shared/session';
+import { fontFamilies } from '@shared/theme';
+import { getServerHost } from '@shared/utils/getServerHost';
 
-export function WelcomeScreen(): ReactElement {
-  const { t } = useTranslation();
+import { WelcomeFooter } from '../components/WelcomeFooter';
+import { WelcomeGlow, WelcomeHero } from '../components/WelcomeHero';
+import { useOpenInvitationLink } from '../hooks/useOpenInvitationLink';
+import { useWelcomeForm } from '../hooks/useWelcomeForm';
+
+export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const link = route.params?.link;
+  const welcome = useWelcomeForm(link);
+  const { form, usesInvitation, errorMessage } = welcome;
+  const wasRevoked = useSession(state => state.endReason === 'revoked');
+  const openInvitationLink = useOpenInvitationLink();
+
   return (
     <Screen>
-      <View className="grow items-center justify-center">
-        <Logo />
-        <Text role="heading" variant="display">
-          {t('appName')}
-        </Text>
-      </View>
+      <WelcomeGlow />
+      <FormContent>
+        <WelcomeHero tagline={t(usesInvitation ? 'welcome.tagline' : 'welcome.signInTagline')} />
+        <View className="gap-3">
+          {wasRevoked && (
+            <Notice tone="warning" icon="log-out-outline" message={t('welcome.sessionEnded')} />
+          )}
+          {link && (
+            <Notice
+              icon="mail-open-outline"
+              message={t('welcome.invitedTo', { host: getServerHost(link.serverUrl) })}
+            />
+          )}
+          {usesInvitation && (
+            <FormTextField
+              control={form.control}
+              name="invitationCode"
+              label={t('welcome.codeLabel')}
+              placeholder={t('welcome.codePlaceholder')}
+              formatText={text => (openInvitationLink(text) ? '' : formatInvitationCode(text))}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('contact')}
+              style={styles.invitationCode}
+            />
+          )}
+          <FormTextField
+            control={form.control}
+            name="contact"
+            label={t('welcome.contactLabel')}
+            placeholder={t('welcome.contactPlaceholder')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={welcome.submit}
+          />
+          {errorMessage !== null && <ErrorText message={errorMessage} />}
+          <Button
+            label={t(usesInvitation ? 'welcome.continue' : 'welcome.sendCode')}
+            isLoading={welcome.isSubmitting}
+            onPress={welcome.submit}
+            className="pt-2"
+          />
+          <WelcomeFooter {...welcome} />
+        </View>
+      </FormContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  invitationCode: { fontFamily: fontFamilies.semibold, fontSize: 20, letterSpacing: 3 },
+});

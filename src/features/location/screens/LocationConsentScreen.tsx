@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Button,
@@ -12,10 +12,9 @@ import {
   ScrollContent,
   Text,
 } from '@shared/components';
+import { useIsTallWindow } from '@shared/hooks';
 
 import { useLocationConsent } from '../hooks/useLocationConsent';
-
-const MIN_TALL_WINDOW_HEIGHT = 720;
 
 const facts = [
   { name: 'precision', icon: 'radio-outline' },
@@ -26,7 +25,7 @@ const facts = [
 export function LocationConsentScreen(): ReactElement {
   const { t } = useTranslation('location');
   const { setConsent, isRequestingPermission } = useLocationConsent();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsTallWindow();
   return (
     <Screen>
       <ScrollContent>

@@ -28,6 +28,9 @@ async function reportLocation({ api, platform, session }: Services): Promise<voi
   const { deviceId, locationConsent } = session.store.getState();
   if (locationConsent === null) return;
   const lastReport = await readRecord<LocationReport>(platform.cache, REPORT_KEY);
+  const hasNewConsent = lastReport?.locationConsent !== locationConsent;
+  // The server may apply a request whose response is lost, so its state is unknown from here on.
+  if (hasNewConsent) await writeRecord(platform.cache, REPORT_KEY, null);
   const shouldLocate =
     locationConsent && platform.lifecycle.isForeground() && areCoordinatesDue(lastReport);
   const coordinates = shouldLocate ? await platform.location.getCoordinates() : null;
@@ -35,7 +38,7 @@ async function reportLocation({ api, platform, session }: Services): Promise<voi
   // A fix can take seconds, during which the user may withdraw consent or sign out.
   const current = session.store.getState();
   if (current.deviceId !== deviceId || current.locationConsent !== locationConsent) return;
-  if (!coordinates && lastReport?.locationConsent === locationConsent) return;
+  if (!coordinates && !hasNewConsent) return;
 
   const update: LocationUpdate = {
     locationConsent,

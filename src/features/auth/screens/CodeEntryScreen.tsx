@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  ErrorText,
+  FormContent,
+  Screen,
+  ScreenHeader,
+  Spinner,
+  Text,
+} from '@shared/components';
+import { formatContact } from '@shared/forms';
+import type { ScreenProps } from '@shared/navigation';
+
+import { CodeCells } from '../components/CodeCells';
+import { useCodeEntry } from '../hooks/useCodeEntry';
+import { formatCountdown } from '../hooks/useCountdown';
+
+/** A component, so that `Trans` never parses the user's text as markup. */
+function ContactText({ contact }: { contact: string }): ReactElement {
+  return <Text variant="bodyStrong">{formatContact(contact)}</Text>;
+}
+
+function SignInLock({ lockSeconds }: { lockSeconds: number }): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  return (
+    <EmptyState
+      icon="lock-closed"
+      tone="warning"
+      title={t('code.lockedTitle')}
+      message={t('common:errors.sign_in_locked')}
+      action={
+        <View role="timer" className="rounded-full bg-fill px-6 py-3">
+          <Text variant="bodyStrong" style={{ fontVariant: ['tabular-nums'] }}>
+            {t('code.unlocksIn', { time: formatCountdown(lockSeconds) })}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const { resendAtMs, ...identity } = route.params;
+  const entry = useCodeEntry(identity, resendAtMs);
+  const isResendLocked = entry.resendSeconds > 0;
+
+  if (entry.lockSeconds > 0) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <FormContent>
+          <SignInLock lockSeconds={entry.lockSeconds} />
+        </FormContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader />
+      <FormContent>
+        <View className="gap-2">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+            {t('code.title')}
+          </Text>
+          <Text color="textSecondary">
+            <Trans
+              t={t}
+              i18nKey="code.sentTo"
+              components={{ contact: <ContactText contact={identity.contact} /> }}
+            />
+          </Text>
+        </View>
+        <View className="gap-3">
+          <CodeCells
+            code={entry.code}
+            onChangeText={entry.changeCode}
+            wrongCodeCount={entry.wrongCodeCount}
+          />
+          <View className="min-h-5">
+            {entry.errorMessage !== null && <ErrorText message={entry.errorMessage} />}
+            {entry.isVerifying && (
+              <View className="flex-row items-center gap-2 px-1">
+                <Spinner />
+                <Text variant="secondary" color="textSecondary">
+                  {t('code.checking')}
+                </Text>
+              </View>
+            )}
+          </View>
+        </View>
+        {entry.retryVerification && (
+          <Button label={t('common:actions.retry')} onPress={entry.retryVerification} />
+        )}
+        <Button
+          variant="secondary"
+          label={
+            isResendLocked
+              ? t('code.resendIn', { time: formatCountdown(entry.resendSeconds) })
+              : t('code.resend')
+          }
+          isDisabled={isResendLocked}
+          isLoading={entry.isResending}
+          onPress={entry.resendCode}
+        />
+        <Text variant="secondary" color="textSecondary" className="px-1 text-center">
+          {t('code.help')}
+        </Text>
+      </FormContent>
+    </Screen>
+  );
+}
