@@ -1,0 +1,3 @@
+export { DisplayNameScreen } from './screens/DisplayNameScreen';
+export { MyDevicesScreen } from './screens/MyDevicesScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
