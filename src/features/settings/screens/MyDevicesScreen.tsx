@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type Device, getErrorText } from '@shared/api';
 import {
+  Button,
   Card,
   ConfirmSheet,
+  DeviceRow,
   ErrorState,
-  ListRow,
   ListSkeleton,
   Screen,
   ScreenHeader,
@@ -50,7 +51,7 @@ export function MyDevicesScreen(): ReactElement {
         {error && !devices && <ErrorState error={error} onRetry={refetch} />}
         {currentDevice && (
           <Card className="py-1">
-            <ListRow title={currentDevice.label} />
+            <DeviceRow device={currentDevice} />
           </Card>
         )}
         {devices && (
@@ -60,7 +61,19 @@ export function MyDevicesScreen(): ReactElement {
           >
             <Card>
               {otherDevices.map(device => (
-                <ListRow key={device.id} title={device.label} onPress={() => setSelectedDevice(device)} />
+                <DeviceRow
+                  key={device.id}
+                  device={device}
+                  trailing={
+                    <Button
+                      variant="danger"
+                      isCompact
+                      label={t('signOut.action')}
+                      accessibilityLabel={t('devices.signOutLabel', { label: device.label })}
+                      onPress={() => setSelectedDevice(device)}
+                    />
+                  }
+                />
               ))}
             </Card>
           </Section>
