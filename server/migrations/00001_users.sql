@@ -22,10 +22,46 @@ CREATE TABLE devices (
     location_consent    boolean NOT NULL DEFAULT false,
     last_approx_lat     double precision,
     last_approx_lon     double precision,
+    -- Outlives a withdrawal of consent, because distance is evaluated only once per device.
+    distance_evaluated  boolean NOT NULL DEFAULT false,
     unusual_reason      text CHECK (unusual_reason IN ('distant_location', 'concurrent_sign_in')),
     unusual_distance_km integer
 );
 CREATE INDEX devices_user_id ON devices (user_id);
+
+CREATE TABLE device_areas (
+    device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
+    latitude  double precision NOT NULL,
+    longitude double precision NOT NULL,
+    PRIMARY KEY (device_id, latitude, longitude)
+);
+
+-- A pending invitation counts as expired from expires_at.
+CREATE TABLE invitations (
+    id         uuid PRIMARY KEY,
+    ordinal    bigint GENERATED ALWAYS AS IDENTITY,
+    user_id    uuid NOT NULL REFERENCES users,
+    code       text NOT NULL UNIQUE,
+    status     text NOT NULL CHECK (status IN ('pending', 'redeemed', 'revoked')),
+    created_by uuid REFERENCES users,
+    created_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE UNIQUE INDEX invitations_pending_user_id ON invitations (user_id) WHERE status = 'pending';
+
+-- One row per contact, known or not, so that both get the same responses.
+CREATE TABLE sign_in_states (
+    contact              text PRIMARY KEY,
+    -- The latest request, until its code is used or revoked.
+    request_id           uuid UNIQUE,
+    requested_at         timestamptz,
+    deliverable          boolean NOT NULL DEFAULT false,
+    code_hash            bytea,
+    unused_request_times timestamptz[] NOT NULL DEFAULT '{}',
+    failure_count        integer NOT NULL DEFAULT 0,
+    locked_until         timestamptz,
+    updated_at           timestamptz NOT NULL
+);
 
 -- Names are copies, so that an entry outlives a renamed user or a deleted group.
 CREATE TABLE audit_entries (

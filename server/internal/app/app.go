@@ -7,12 +7,17 @@ import (
 	"log/slog"
 	"net/http"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
 
+	"porchlight/server/internal/auth"
 	"porchlight/server/internal/clock"
 	"porchlight/server/internal/config"
+	"porchlight/server/internal/devices"
 	"porchlight/server/internal/groups"
 	"porchlight/server/internal/httpapi"
+	"porchlight/server/internal/invitations"
 	"porchlight/server/internal/jobs"
 	"porchlight/server/internal/mail"
 	"porchlight/server/internal/media/filestore"
@@ -22,6 +27,7 @@ import (
 	"porchlight/server/internal/search"
 	"porchlight/server/internal/session"
 	"porchlight/server/internal/sms"
+	"porchlight/server/internal/users"
 )
 
 // Dependencies holds everything that an entry point chooses.
@@ -37,8 +43,10 @@ type Dependencies struct {
 // App is a wired server.
 type App struct {
 	Handler http.Handler
+	Pool    *pgxpool.Pool
 
 	hub       *realtime.Hub
+	queue     *river.Client[pgx.Tx]
 	scheduler *jobs.Scheduler
 }
 
@@ -46,6 +54,27 @@ type App struct {
 func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 	hub := realtime.NewHub()
 	authenticator := session.NewAuthenticator(pool, dependencies.Clock)
+
+	workers := river.NewWorkers()
+	river.AddWorker(workers, &auth.DeliveryWorker{
+		Pool: pool, Clock: dependencies.Clock, Mail: dependencies.Mail, SMS: dependencies.SMS,
+	})
+	queue, err := jobs.NewQueue(pool, dependencies.Logger, workers)
+	if err != nil {
+		return nil, err
+	}
+
+	canSendSMS := dependencies.SMS != nil
+	userService := &users.Service{Pool: pool, Clock: dependencies.Clock, Hub: hub}
+	deviceService := &devices.Service{Pool: pool, Clock: dependencies.Clock, Hub: hub}
+	invitationService := &invitations.Service{
+		Pool: pool, Clock: dependencies.Clock, Hub: hub, Users: userService,
+		PublicURL: dependencies.Config.PublicURL, CanSendSMS: canSendSMS,
+	}
+	authService := &auth.Service{
+		Pool: pool, Clock: dependencies.Clock, Queue: queue, Users: userService, Devices: deviceService,
+		CanSendSMS: canSendSMS,
+	}
 	files, err := filestore.Open(dependencies.Config.MediaDirectory, dependencies.Logger)
 	if err != nil {
 		return nil, err
@@ -60,6 +89,10 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 		Logger:        dependencies.Logger,
 		Pool:          pool,
 		Authenticator: authenticator,
+		Auth:          authService,
+		Devices:       deviceService,
+		Invitations:   invitationService,
+		Users:         userService,
 		Groups:        groups.NewService(pool, dependencies.Clock, hub, files),
 		Messages:      messageService,
 		Search:        searchService,
@@ -76,14 +109,19 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 	}
 
 	scheduler := jobs.NewScheduler(dependencies.Logger, []jobs.Periodic{
+		{Name: "delete_idle_sign_in_states", Schedule: "@hourly", Run: authService.DeleteIdleStates},
+
 		{Name: "update search index", Schedule: "@every 5m", Run: searchService.UpdateIndex},
 		{Name: "send reminders", Schedule: "@every 5m", Run: reminderService.SendDueReminders},
 	})
-	return &App{Handler: handler, hub: hub, scheduler: scheduler}, nil
+	return &App{Handler: handler, Pool: pool, hub: hub, queue: queue, scheduler: scheduler}, nil
 }
 
 // RunPeriodicJobs runs every periodic job once.
 func (a *App) RunPeriodicJobs(ctx context.Context) error { return a.scheduler.RunAll(ctx) }
+
+// RunJobQueue works queued jobs until ctx ends.
+func (a *App) RunJobQueue(ctx context.Context) error { return jobs.RunQueue(ctx, a.queue) }
 
 // Close ends the work that outlives HTTP requests, such as open sockets.
 func (a *App) Close() { a.hub.Close() }

@@ -61,5 +61,6 @@ func isConnectionFailure(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isConnectError || isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) ||
-		errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, context.Canceled)
+		errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, context.Canceled) ||
+		errors.Is(err, context.DeadlineExceeded)
 }

@@ -30,6 +30,19 @@ type Public struct {
 // Validate checks PUBLIC_URL.
 func (p Public) Validate() error { return validateHTTPURL("PUBLIC_URL", p.PublicURL) }
 
+// SMS is the configuration of outgoing text messages.
+type SMS struct {
+	WebhookURL string `env:"SMS_WEBHOOK_URL"`
+}
+
+// Validate checks SMS_WEBHOOK_URL, which is optional.
+func (s SMS) Validate() error {
+	if s.WebhookURL == "" {
+		return nil
+	}
+	return validateHTTPURL("SMS_WEBHOOK_URL", s.WebhookURL)
+}
+
 // Server is the configuration of a running server, apart from mail and SMS delivery.
 type Server struct {
 	Public
@@ -100,18 +113,14 @@ func (s SMTP) Validate() error {
 
 // Production is the configuration of `porchlight serve`.
 type Production struct {
-	Server        Server
-	SMTP          SMTP
-	SMSWebhookURL string `env:"SMS_WEBHOOK_URL"`
+	Server Server
+	SMTP   SMTP
+	SMS    SMS
 }
 
 // Validate returns an error for each invalid variable.
 func (p Production) Validate() error {
-	var webhookError error
-	if p.SMSWebhookURL != "" {
-		webhookError = validateHTTPURL("SMS_WEBHOOK_URL", p.SMSWebhookURL)
-	}
-	return errors.Join(p.Server.Validate(), p.SMTP.Validate(), webhookError)
+	return errors.Join(p.Server.Validate(), p.SMTP.Validate(), p.SMS.Validate())
 }
 
 // Environment maps variable names to values.

@@ -12,12 +12,16 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"porchlight/server/api"
+	"porchlight/server/internal/auth"
 	"porchlight/server/internal/clock"
 	"porchlight/server/internal/config"
+	"porchlight/server/internal/devices"
 	"porchlight/server/internal/groups"
+	"porchlight/server/internal/invitations"
 	"porchlight/server/internal/messages"
 	"porchlight/server/internal/search"
 	"porchlight/server/internal/session"
+	"porchlight/server/internal/users"
 )
 
 // Handler implements api.StrictServerInterface.
@@ -29,6 +33,10 @@ type Handler struct {
 	Logger        *slog.Logger
 	Pool          *pgxpool.Pool
 	Authenticator *session.Authenticator
+	Auth          *auth.Service
+	Devices       *devices.Service
+	Invitations   *invitations.Service
+	Users         *users.Service
 	Groups        *groups.Service
 	Messages      *messages.Service
 	Search        *search.Service
@@ -50,7 +58,7 @@ func NewHTTPHandler(handler *Handler) (http.Handler, error) {
 		BaseRouter:       routes,
 		ErrorHandlerFunc: handler.writeRequestError,
 	})
-	return logRequests(handler.Logger, setSecurityHeaders(routes)), nil
+	return logRequests(handler.Logger, setSecurityHeaders(setDeadlines(routes))), nil
 }
 
 // GetHealth answers 200 when the database answers.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -20,8 +21,9 @@ import (
 type router struct {
 	*http.ServeMux
 
-	handler  *Handler
-	contract *openapi3.T
+	handler       *Handler
+	contract      *openapi3.T
+	signInLimiter *addressLimiter
 }
 
 func newRouter(handler *Handler) (*router, error) {
@@ -29,11 +31,15 @@ func newRouter(handler *Handler) (*router, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
+	signInLimiter, err := newAddressLimiter(handler.Clock, handler.Config)
+	if err != nil {
+		return nil, err
+	}
 	mux := http.NewServeMux()
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		handler.writeError(w, r, apperror.New(api.ErrorCodeNotFound, "no operation matches the method and path"))
 	})
-	return &router{ServeMux: mux, handler: handler, contract: contract}, nil
+	return &router{ServeMux: mux, handler: handler, contract: contract, signInLimiter: signInLimiter}, nil
 }
 
 // HandleFunc registers serveOperation behind its guards. The generated code calls it with a
@@ -44,6 +50,7 @@ func (rt *router) HandleFunc(pattern string, serveOperation func(http.ResponseWr
 	route := &routers.Route{
 		Spec: rt.contract, Path: path, PathItem: pathItem, Method: method, Operation: pathItem.GetOperation(method),
 	}
+	isStreaming := hasTag(route, "media") || hasTag(route, "socket")
 	rt.ServeMux.HandleFunc(pattern, func(w http.ResponseWriter, r *http.Request) {
 		ctx, err := rt.authorize(r, route)
 		if err == nil {
@@ -54,14 +61,26 @@ func (rt *router) HandleFunc(pattern string, serveOperation func(http.ResponseWr
 			rt.handler.writeError(w, r, err)
 			return
 		}
-		serveOperation(w, r)
+		if isStreaming {
+			clearDeadlines(w)
+			serveOperation(w, r)
+			return
+		}
+		ctx, cancel := context.WithTimeout(ctx, requestTimeout)
+		defer cancel()
+		serveOperation(w, r.WithContext(ctx))
 	})
 }
+
+func hasTag(route *routers.Route, tag string) bool { return slices.Contains(route.Operation.Tags, tag) }
 
 // authorize returns the context for the operation, which holds the caller unless route is public.
 func (rt *router) authorize(r *http.Request, route *routers.Route) (context.Context, error) {
 	ctx := r.Context()
 	if security := route.Operation.Security; security != nil && len(*security) == 0 {
+		if hasTag(route, "auth") {
+			return ctx, rt.signInLimiter.consume(r)
+		}
 		return ctx, nil
 	}
 	caller, err := rt.handler.Authenticator.Authenticate(ctx, parseBearerToken(r))

@@ -116,14 +116,15 @@ func (s *Server) CreateDevice(user *Client) *Client {
 	s.t.Helper()
 	token, tokenHash := session.GenerateToken()
 	client := &Client{server: s, Token: token, UserID: user.UserID, DeviceID: uuid.New(), Contact: user.Contact}
-	require.NoError(s.t, store.New(s.Pool).InsertDevice(s.t.Context(), store.InsertDeviceParams{
+	_, err := store.New(s.Pool).InsertDevice(s.t.Context(), store.InsertDeviceParams{
 		ID:        client.DeviceID,
 		UserID:    client.UserID,
 		TokenHash: tokenHash,
 		Platform:  string(api.DevicePlatformAndroid),
 		Label:     "Test phone",
 		CreatedAt: s.Clock.Now(),
-	}))
+	})
+	require.NoError(s.t, err)
 	return client
 }
 
@@ -133,14 +134,15 @@ func (s *Server) createUser(displayName string, role api.Role) *Client {
 		UserID:  uuid.New(),
 		Contact: strings.ToLower(strings.ReplaceAll(displayName, " ", ".")) + "@example.org",
 	}
-	require.NoError(s.t, store.New(s.Pool).InsertUser(s.t.Context(), store.InsertUserParams{
+	_, err := store.New(s.Pool).InsertUser(s.t.Context(), store.InsertUserParams{
 		ID:          user.UserID,
 		DisplayName: displayName,
 		Contact:     user.Contact,
 		Role:        string(role),
 		Status:      string(api.UserStatusActive),
 		CreatedAt:   s.Clock.Now(),
-	}))
+	})
+	require.NoError(s.t, err)
 	return s.CreateDevice(user)
 }
 

@@ -8,3 +8,9 @@ VALUES (
     nullif(@detail::text, ''),
     @created_at
 );
+
+-- name: ListAuditEntries :many
+SELECT * FROM audit_entries
+WHERE sqlc.narg(before_id)::bigint IS NULL OR id < sqlc.narg(before_id)
+ORDER BY id DESC
+LIMIT @row_limit::bigint;

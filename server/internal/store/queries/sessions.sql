@@ -7,6 +7,7 @@ UPDATE devices SET last_seen_at = @last_seen_at WHERE id = @id AND last_seen_at 
 -- name: IsActiveAdministrator :one
 SELECT EXISTS (SELECT FROM users WHERE id = @id AND role = 'admin' AND status = 'active');
 
--- name: InsertDevice :exec
+-- name: InsertDevice :one
 INSERT INTO devices (id, user_id, token_hash, platform, label, created_at, last_seen_at, unusual_reason)
-VALUES (@id, @user_id, @token_hash, @platform, @label, @created_at, @created_at, @unusual_reason);
+VALUES (@id, @user_id, @token_hash, @platform, @label, @created_at, @created_at, @unusual_reason)
+RETURNING *;

@@ -1,0 +1,38 @@
+package main
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/urfave/cli/v3"
+
+	"porchlight/server/internal/app"
+	"porchlight/server/internal/clock"
+	"porchlight/server/internal/config"
+	"porchlight/server/internal/mail"
+	"porchlight/server/internal/sms"
+)
+
+func newServeCommand(environment config.Environment) *cli.Command {
+	return &cli.Command{
+		Name:  "serve",
+		Usage: "migrate the database and serve the API until SIGINT or SIGTERM",
+		Action: func(ctx context.Context, command *cli.Command) error {
+			configuration, err := config.Load[config.Production](environment)
+			if err != nil {
+				return err
+			}
+			dependencies := app.Dependencies{
+				Config: configuration.Server,
+				Clock:  clock.System{},
+				Logger: slog.New(slog.NewJSONHandler(command.Root().ErrWriter, nil)),
+				Mail:   mail.SMTPSender{Config: configuration.SMTP},
+			}
+			if configuration.SMS.WebhookURL != "" {
+				dependencies.SMS = sms.WebhookSender{URL: configuration.SMS.WebhookURL}
+			}
+			return app.Serve(ctx, dependencies, func(server *app.App) http.Handler { return server.Handler })
+		},
+	}
+}
