@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityProps, View } from 'react-native';
+
+import { Icon, type IconName, Text } from '@shared/components';
+import { useDateFormats } from '@shared/hooks';
+import { getMessagePreview } from '@shared/utils/getMessagePreview';
+
+import { type DeliveryState, getDeliveryState } from '../services/messageContent';
+import { getRowMessage, type MessageRow } from '../services/RowBuilder';
+import { MessageText } from './MessageText';
+
+const deliveryIcons: Record<DeliveryState, IconName> = {
+  pending: 'time-outline',
+  sent: 'checkmark',
+  failed: 'alert-circle',
+  rejected: 'alert-circle',
+};
+
+interface BubbleBodyProps extends AccessibilityProps {
+  row: MessageRow;
+  text: string | null;
+  maxLineCount?: number;
+  onLinkPress?: (url: string) => void;
+  onLongPress?: () => void;
+}
+
+/** A bubble's text with its time and delivery state, read by a screen reader as one element. */
+export function BubbleBody({
+  row,
+  text,
+  maxLineCount,
+  onLinkPress,
+  onLongPress,
+  ...accessibilityProps
+}: BubbleBodyProps): ReactElement {
+  const { t } = useTranslation('conversation');
+  const time = useDateFormats().formatTime(row.createdAtMs);
+  const message = getRowMessage(row);
+  const color = row.isOwn ? 'onBubbleOwnSecondary' : 'textSecondary';
+  const deletionText = message?.deletedAt && getMessagePreview(message).text;
+  const editedText = message?.editedAt && !deletionText && t('message.edited');
+  const deliveryState = row.isOwn && !deletionText && getDeliveryState(row.content);
+  const labelParts = [
+    row.isOwn ? t('you') : message?.senderName,
+    deletionText || text,
+    editedText,
+    time,
+    deliveryState && t(`delivery.${deliveryState}`),
+  ];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      className="flex-row flex-wrap items-end justify-end gap-x-2.5 px-2 py-1"
+      {...accessibilityProps}
+    >
+      {deletionText && (
+        <View className="max-w-full grow flex-row items-center gap-1.5">
+          <Icon name="ban-outline" size={16} color={color} />
+          <Text variant="bodyItalic" color={color} className="shrink">
+            {deletionText}
+          </Text>
+        </View>
+      )}
+      {text ? (
+        <MessageText
+          text={text}
+          isOwn={row.isOwn}
+          maxLineCount={maxLineCount}
+          onLinkPress={onLinkPress}
+          onLongPress={onLongPress}
+        />
+      ) : null}
+      <View className="flex-row items-center gap-1 pb-px">
+        {editedText && (
+          <Text variant="caption" color={color}>
+            {editedText}
+          </Text>
+        )}
+        <Text variant="caption" color={color}>
+          {time}
+        </Text>
+        {deliveryState && <Icon name={deliveryIcons[deliveryState]} size={14} color={color} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Group } from '@shared/api';
+import {
+  DiscardChangesGuard,
+  Icon,
+  IconButton,
+  Text,
+  TextInput,
+  type TextInputHandle,
+} from '@shared/components';
+import { toQuote } from '@shared/sync';
+
+import { useComposer } from '../hooks/useComposer';
+import { MAX_TEXT_LENGTH } from '../services/messageText';
+import { ComposerBanner } from './ComposerBanner';
+import { getDirectionStyle } from './MessageText';
+
+const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 200;
+
+function LengthCounter({ length }: { length: number }): ReactElement {
+  const { t } = useTranslation(['conversation', 'common']);
+  const isTooLong = length > MAX_TEXT_LENGTH;
+  return (
+    <View className="flex-row justify-end gap-3 px-1">
+      {isTooLong && (
+        <Text role="alert" variant="caption" color="danger" className="flex-1">
+          {t('common:errors.text_too_long')}
+        </Text>
+      )}
+      <Text variant="captionStrong" color={isTooLong ? 'danger' : 'textSecondary'}>
+        {t('composer.counter', { length, limit: MAX_TEXT_LENGTH })}
+      </Text>
+    </View>
+  );
+}
+
+interface ComposerProps {
+  group: Group;
+  inputRef: Ref<TextInputHandle>;
+}
+
+export function Composer({ group, inputRef }: ComposerProps): ReactElement {
+  const { t } = useTranslation('conversation');
+  const composer = useComposer(group.id);
+  const { editedMessage, replyTo } = composer;
+  const isReplyToSelf = replyTo?.senderId === group.membership.userId;
+
+  return (
+    <View className="gap-2 px-3 py-2">
+      {editedMessage && (
+        <ComposerBanner
+          icon="pencil"
+          title={t('composer.editing')}
+          quote={toQuote(editedMessage)}
+          cancelLabel={t('composer.cancelEdit')}
+          onCancel={composer.cancelEdit}
+        />
+      )}
+      {replyTo && !editedMessage && (
+        <ComposerBanner
+          icon="arrow-undo"
+          title={
+            isReplyToSelf
+              ? t('composer.replyingToSelf')
+              : t('composer.replyingTo', { name: replyTo.senderName })
+          }
+          quote={replyTo}
+          cancelLabel={t('composer.cancelReply')}
+          onCancel={composer.cancelReply}
+        />
+      )}
+      {composer.textLength >= COUNTER_THRESHOLD && <LengthCounter length={composer.textLength} />}
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1 rounded-[22px] bg-fill">
+          <TextInput
+            ref={inputRef}
+            multiline
+            aria-label={t('composer.label')}
+            placeholder={t('composer.label')}
+            value={composer.text}
+            onChangeText={composer.changeText}
+            className="max-h-[132px] min-h-11 px-4 py-[11px] leading-[22px]"
+            style={getDirectionStyle(composer.text)}
+          />
+        </View>
+        <IconButton
+          variant="primary"
+          icon={editedMessage ? 'checkmark' : 'arrow-up'}
+          label={t(editedMessage ? 'composer.saveEdit' : 'composer.send')}
+          isDisabled={!composer.canSubmit}
+          onPress={composer.submitText}
+        />
+      </View>
+      <DiscardChangesGuard hasChanges={composer.hasUnsavedEdit} />
+    </View>
+  );
+}
+
+/** Replaces the composer when the group's posting policy excludes the user. */
+export function PostingNotice(): ReactElement {
+  const { t } = useTranslation('conversation');
+  return (
+    <View className="min-h-[60px] flex-row items-center justify-center gap-2 px-5 py-2">
+      <Icon name="lock-closed-outline" size={16} color="textSecondary" />
+      <Text variant="secondaryMedium" color="textSecondary" className="shrink">
+        {t('composer.postingRestricted')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { useServices } from '@shared/services';
+import { getMessagePreview } from '@shared/utils/getMessagePreview';
+
+import { useBubbleAccessibility } from '../hooks/useBubbleAccessibility';
+import { useChatContext } from '../hooks/useChatContext';
+import { getDeliveryState, isDeleted } from '../services/messageContent';
+import type { MessageRow } from '../services/RowBuilder';
+import { BubbleBody } from './BubbleBody';
+import { BubbleFrame } from './BubbleFrame';
+import { MessageQuote } from './MessageQuote';
+
+const LONG_PRESS_DELAY_MS = 350;
+
+export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
+  const { outbox, platform } = useServices();
+  const { actions, showMessage, userId } = useChatContext();
+  const accessibilityProps = useBubbleAccessibility(row);
+  const { content, isOwn } = row;
+  const isErased = isDeleted(content);
+  const quote = isErased ? null : content.replyTo;
+  const hasAttachment = content.kind !== 'text' && !isErased;
+
+  function handleLongPress(): void {
+    if (isErased) return;
+    platform.haptics.triggerFeedback('impact');
+    actions.openSheet('actions', row.key);
+  }
+
+  function handlePress(): void {
+    const deliveryState = getDeliveryState(content);
+    if (deliveryState === 'failed') outbox.retryEntry(content.clientId);
+    if (deliveryState === 'rejected') actions.openSheet('actions', row.key);
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onPress={handlePress}
+      onLongPress={handleLongPress}
+      className="max-w-full active:opacity-80"
+    >
+      <BubbleFrame row={row} hasName={row.isRunStart}>
+        {quote && (
+          <MessageQuote
+            quote={quote}
+            userId={userId}
+            isInOwnBubble={isOwn}
+            onPress={() => showMessage(quote.sequence)}
+            onLongPress={handleLongPress}
+          />
+        )}
+        <BubbleBody
+          row={row}
+          text={hasAttachment ? getMessagePreview(content).text : content.text}
+          onLinkPress={actions.openLink}
+          onLongPress={handleLongPress}
+          {...accessibilityProps}
+        />
+      </BubbleFrame>
+    </Pressable>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
+
+import { Text } from '@shared/components';
+
+import { getTextDirection, isShortEmojiSequence, splitLinks } from '../services/messageText';
+
+const LARGE_EMOJI_STYLE: TextStyle = { fontSize: 40, lineHeight: 50 };
+
+/** Aligns users' text by its own direction, whatever the language of the app. */
+export function getDirectionStyle(text: string): TextStyle {
+  const writingDirection = getTextDirection(text);
+  return { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' };
+}
+
+interface MessageTextProps {
+  text: string;
+  isOwn: boolean;
+  maxLineCount?: number;
+  onLinkPress?: (url: string) => void;
+  onLongPress?: () => void;
+}
+
+export function MessageText({
+  text,
+  isOwn,
+  maxLineCount,
+  onLinkPress,
+  onLongPress,
+}: MessageTextProps): ReactElement {
+  return (
+    <Text
+      color={isOwn ? 'onBubbleOwn' : 'text'}
+      numberOfLines={maxLineCount}
+      className="max-w-full shrink grow"
+      style={[getDirectionStyle(text), isShortEmojiSequence(text) && LARGE_EMOJI_STYLE]}
+    >
+      {splitLinks(text).map(({ text: segmentText, url }, index) =>
+        url && onLinkPress ? (
+          <Text
+            key={index}
+            role="link"
+            color={isOwn ? 'onBubbleOwn' : 'primary'}
+            className="underline"
+            onPress={() => onLinkPress(url)}
+            onLongPress={onLongPress}
+          >
+            {segmentText}
+          </Text>
+        ) : (
+          segmentText
+        ),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useTheme } from '@shared/theme';
+
+import { useChatContext } from '../hooks/useChatContext';
+
+const HIGHLIGHT_DURATION_MS = 2500;
+
+/** Tints the row that a quote or search result led to, then clears `highlightedSequence`. */
+export function RowHighlight(): ReactElement {
+  const { colors } = useTheme();
+  const { store } = useChatContext();
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => store.setState({ highlightedSequence: null }),
+      HIGHLIGHT_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [store]);
+  return (
+    <Animated.View
+      testID="row-highlight"
+      entering={FadeIn.duration(180)}
+      style={[styles.highlight, { backgroundColor: colors.glow }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  highlight: { position: 'absolute', top: -3, bottom: -3, left: 0, right: 0 },
+});

@@ -1,0 +1,106 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '@shared/components';
+import type { ConversationView } from '@shared/sync';
+
+import { getRowMessage, type Row, type UnreadRange } from '../services/RowBuilder';
+import type { ChatStore } from '../store/chatStore';
+
+/** The row at which the list mounts: the last one, the unread divider or a message's sequence. */
+type Anchor = 'latest' | 'unread' | number;
+
+interface ScrollTargetOptions {
+  conversation: ConversationView;
+  rows: Row[];
+  unread: UnreadRange | null;
+  targetSequence: number | undefined;
+  store: ChatStore;
+}
+
+export interface ScrollTarget {
+  listRef: RefObject<FlashListRef<Row> | null>;
+  /** Changes when the list must mount again at `initialIndex`, as after loading a distant page. */
+  listKey: string;
+  /** Undefined starts the list at its end. */
+  initialIndex: number | undefined;
+  /** True while the page of the opening position is loading. */
+  isLocating: boolean;
+  showMessage(sequence: number): void;
+  showLatest(): void;
+}
+
+function findAnchorIndex(rows: readonly Row[], anchor: Anchor): number {
+  if (anchor === 'latest') return -1;
+  return rows.findIndex(row =>
+    anchor === 'unread' ? row.type === 'unread' : getRowMessage(row)?.sequence === anchor,
+  );
+}
+
+/** Decides where the list opens, and moves it to a message or to the latest one. */
+export function useScrollTarget({
+  conversation: { loadAround, loadLatest, hasNewer },
+  rows,
+  unread,
+  targetSequence,
+  store,
+}: ScrollTargetOptions): ScrollTarget {
+  const { t } = useTranslation('conversation');
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const [{ anchor, mountCount }, setMount] = useState<{ anchor: Anchor; mountCount: number }>({
+    anchor: targetSequence ?? (unread ? 'unread' : 'latest'),
+    mountCount: 0,
+  });
+  const [isOpening, setIsOpening] = useState(anchor !== 'latest');
+  const anchorIndex = findAnchorIndex(rows, anchor);
+
+  const remountList = useCallback((nextAnchor: Anchor) => {
+    setMount(mount => ({ anchor: nextAnchor, mountCount: mount.mountCount + 1 }));
+  }, []);
+
+  const showMessage = useCallback(
+    async (sequence: number) => {
+      const index = findAnchorIndex(listRef.current?.props.data ?? [], sequence);
+      if (index >= 0) {
+        void listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+      } else if (await loadAround(sequence)) {
+        remountList(sequence);
+      } else {
+        showErrorToast(t('list.targetUnavailable'));
+        return;
+      }
+      store.setState({ highlightedSequence: sequence });
+    },
+    [loadAround, remountList, store, t],
+  );
+
+  const showLatest = useCallback(async () => {
+    if (hasNewer) {
+      await loadLatest();
+      remountList('latest');
+    } else {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [hasNewer, loadLatest, remountList]);
+
+  const openTarget = useEffectEvent(async (sequence: number | undefined) => {
+    if (sequence !== undefined) {
+      await showMessage(sequence);
+    } else if (unread && isOpening && anchorIndex < 0) {
+      // Otherwise the list would move to the divider when the user pages back to it.
+      if (!(await loadAround(unread.lastReadSequence + 1))) remountList('latest');
+    }
+    setIsOpening(false);
+  });
+  useEffect(() => void openTarget(targetSequence), [targetSequence]);
+
+  return {
+    listRef,
+    listKey: `${mountCount}/${anchorIndex >= 0}`,
+    initialIndex: anchorIndex >= 0 ? anchorIndex : undefined,
+    isLocating: isOpening && anchorIndex < 0,
+    showMessage,
+    showLatest,
+  };
+}

@@ -1,0 +1,1 @@
+export { GroupChatScreen } from './screens/GroupChatScreen';
