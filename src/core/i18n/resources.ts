@@ -1,5 +1,6 @@
 import auth from '@features/auth/locales/en.json';
 import chats from '@features/chats/locales/en.json';
+import conversation from '@features/conversation/locales/en.json';
 import location from '@features/location/locales/en.json';
 import settings from '@features/settings/locales/en.json';
 import wallpaper from '@features/wallpaper/locales/en.json';
@@ -10,6 +11,7 @@ export const englishResources = {
   common,
   auth,
   chats,
+  conversation,
   location,
   settings,
   wallpaper,

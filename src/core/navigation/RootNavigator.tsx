@@ -7,6 +7,7 @@ import {
   ServerAddressScreen,
   WelcomeScreen,
 } from '@features/auth';
+import { GroupChatScreen } from '@features/conversation';
 import { LocationConsentScreen } from '@features/location';
 import { DisplayNameScreen, MyDevicesScreen } from '@features/settings';
 import { WallpaperScreen } from '@features/wallpaper';
@@ -40,6 +41,11 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
 
             {/* Conversation */}
+            <Stack.Screen
+              name="GroupChat"
+              component={GroupChatScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
 
             {/* Media */}
 

@@ -11,10 +11,10 @@ const SHORT_EMOJI_SEQUENCE =
   /^(?:(?:\p{RI}{2}|(?:\p{Emoji_Presentation}|\p{Extended_Pictographic}\ufe0f)(?:\p{Emoji_Modifier}|\ufe0f|[\u{e0020}-\u{e007f}]|\u200d\p{Extended_Pictographic})*) ?){1,3}$/u;
 
 // Only explicit http and https addresses become links.
-const linkify = new LinkifyIt(
-  { 'ftp:': null, '//': null, 'mailto:': null },
-  { fuzzyLink: false, fuzzyEmail: false },
-);
+const linkify = new LinkifyIt({ fuzzyLink: false, fuzzyEmail: false })
+  .add('ftp:', null)
+  .add('//', null)
+  .add('mailto:', null);
 
 export function countCodePoints(text: string): number {
   return [...text].length;
