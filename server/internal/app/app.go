@@ -20,6 +20,7 @@ import (
 	"porchlight/server/internal/invitations"
 	"porchlight/server/internal/jobs"
 	"porchlight/server/internal/mail"
+	"porchlight/server/internal/media"
 	"porchlight/server/internal/media/filestore"
 	"porchlight/server/internal/messages"
 	"porchlight/server/internal/realtime"
@@ -43,6 +44,7 @@ type Dependencies struct {
 // App is a wired server.
 type App struct {
 	Handler http.Handler
+	Files   *filestore.Store
 	Pool    *pgxpool.Pool
 
 	hub       *realtime.Hub
@@ -80,6 +82,7 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	messageService := messages.NewService(pool, dependencies.Clock, hub, files, dependencies.Config.MessagesPerMinute)
+	mediaService := media.NewService(pool, dependencies.Clock, files, messageService)
 	searchService := search.NewService(pool, dependencies.Clock)
 	reminderService := reminders.NewService(pool, dependencies.Clock, dependencies.Mail)
 
@@ -94,6 +97,7 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 		Invitations:   invitationService,
 		Users:         userService,
 		Groups:        groups.NewService(pool, dependencies.Clock, hub, files),
+		Media:         mediaService,
 		Messages:      messageService,
 		Search:        searchService,
 		Socket: &realtime.Handler{
@@ -111,10 +115,11 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 	scheduler := jobs.NewScheduler(dependencies.Logger, []jobs.Periodic{
 		{Name: "delete_idle_sign_in_states", Schedule: "@hourly", Run: authService.DeleteIdleStates},
 
+		{Name: "purge media", Schedule: "@daily", Run: mediaService.Purge},
 		{Name: "update search index", Schedule: "@every 5m", Run: searchService.UpdateIndex},
 		{Name: "send reminders", Schedule: "@every 5m", Run: reminderService.SendDueReminders},
 	})
-	return &App{Handler: handler, Pool: pool, hub: hub, queue: queue, scheduler: scheduler}, nil
+	return &App{Handler: handler, Files: files, Pool: pool, hub: hub, queue: queue, scheduler: scheduler}, nil
 }
 
 // RunPeriodicJobs runs every periodic job once.

@@ -18,6 +18,7 @@ import (
 	"porchlight/server/internal/devices"
 	"porchlight/server/internal/groups"
 	"porchlight/server/internal/invitations"
+	"porchlight/server/internal/media"
 	"porchlight/server/internal/messages"
 	"porchlight/server/internal/search"
 	"porchlight/server/internal/session"
@@ -38,6 +39,7 @@ type Handler struct {
 	Invitations   *invitations.Service
 	Users         *users.Service
 	Groups        *groups.Service
+	Media         *media.Service
 	Messages      *messages.Service
 	Search        *search.Service
 	Socket        http.Handler

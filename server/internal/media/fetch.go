@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
@@ -115,11 +114,8 @@ func getAccess(
 	ctx context.Context, queries *store.Queries, caller session.Caller, mediaID uuid.UUID,
 ) (store.GetMediaAccessRow, error) {
 	access, err := queries.GetMediaAccess(ctx, caller.UserID, mediaID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return access, apperror.New(api.ErrorCodeNotFound, "media %s not found", mediaID)
-	}
 	if err != nil {
-		return access, fmt.Errorf("read access to media %s: %w", mediaID, err)
+		return access, apperror.WrapLookup(err, "media", mediaID)
 	}
 	return access, nil
 }

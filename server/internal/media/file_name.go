@@ -24,6 +24,12 @@ var storedExtensions = map[string][]string{
 	inspect.PDF:       {".pdf"},
 }
 
+var defaultStems = map[api.MediaKind]string{
+	api.MediaKindPhoto: "photo",
+	api.MediaKindVideo: "video",
+	api.MediaKindPdf:   "document",
+}
+
 // replacedExtensions are dropped when they do not suit the stored type. Any other ending is part
 // of the name, as in "Minutes 3.1.2027".
 var replacedExtensions = []string{
@@ -58,7 +64,7 @@ func normalizeFileName(uploadedName string, kind api.MediaKind, mimeType string)
 	stem := strings.TrimLeft(name, ". ")
 	stem = strings.ToValidUTF8(stem[:min(len(stem), maxFileNameStemBytes)], "")
 	if stem == "" {
-		stem = string(kind)
+		stem = defaultStems[kind]
 	}
 	return stem + extension
 }

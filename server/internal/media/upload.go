@@ -11,10 +11,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
+	"porchlight/server/internal/database"
 	"porchlight/server/internal/media/filestore"
 	"porchlight/server/internal/media/inspect"
 	"porchlight/server/internal/session"
@@ -198,9 +198,8 @@ func (s *Service) insertRow(
 
 // runWithGroupLock also runs action when the group no longer exists; its queries then match no row.
 func (s *Service) runWithGroupLock(ctx context.Context, groupID uuid.UUID, action func(*store.Queries) error) error {
-	return pgx.BeginFunc(ctx, s.pool, func(transaction pgx.Tx) error {
-		queries := s.queries.WithTx(transaction)
-		if _, err := queries.LockGroup(ctx, groupID); err != nil && !errors.Is(err, pgx.ErrNoRows) {
+	return database.RunTransaction(ctx, s.pool, func(queries *store.Queries) error {
+		if _, err := queries.LockGroup(ctx, groupID); err != nil && !database.IsNoRows(err) {
 			return fmt.Errorf("lock group %s: %w", groupID, err)
 		}
 		return action(queries)
@@ -211,11 +210,8 @@ func authorizePosting(
 	ctx context.Context, queries *store.Queries, caller session.Caller, groupID uuid.UUID,
 ) (store.Group, error) {
 	access, err := queries.GetGroupAccess(ctx, groupID, caller.UserID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return store.Group{}, apperror.New(api.ErrorCodeNotFound, "group %s not found", groupID)
-	}
 	if err != nil {
-		return store.Group{}, fmt.Errorf("read access to group %s: %w", groupID, err)
+		return store.Group{}, apperror.WrapLookup(err, "group", groupID)
 	}
 	if !access.PostingAllowed {
 		return store.Group{}, apperror.New(api.ErrorCodePostingForbidden,
