@@ -2,17 +2,31 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import {
+  AddMembersScreen,
+  AuditLogScreen,
+  DeviceDetailScreen,
+  GroupRetentionScreen,
+  GroupSettingsScreen,
+  InvitationScreen,
+  NewGroupScreen,
+  NewInvitationScreen,
+  RenameGroupScreen,
+  UserDetailScreen,
+} from '@features/admin';
+import {
   CodeEntryScreen,
   InvitationLinkListener,
   ServerAddressScreen,
   WelcomeScreen,
 } from '@features/auth';
 import { GroupChatScreen } from '@features/conversation';
+import { GroupInfoScreen } from '@features/group-info';
 import { LocationConsentScreen } from '@features/location';
+import { SearchScreen } from '@features/search';
 import { DisplayNameScreen, MyDevicesScreen } from '@features/settings';
 import { WallpaperScreen } from '@features/wallpaper';
 import type { RootRoutes } from '@shared/navigation';
-import { useSession } from '@shared/session';
+import { useIsAdministrator, useSession } from '@shared/session';
 
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +35,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 /** The session status selects the routes that exist, so a change of status resets the stack. */
 export function RootNavigator(): ReactElement | null {
   const status = useSession(state => state.status);
+  const isAdministrator = useIsAdministrator();
   if (status === 'restoring') return null;
 
   return (
@@ -50,6 +65,8 @@ export function RootNavigator(): ReactElement | null {
             {/* Media */}
 
             {/* Group information and search */}
+            <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
+            <Stack.Screen name="Search" getComponent={() => SearchScreen} />
 
             {/* Settings */}
             <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
@@ -57,6 +74,20 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="Wallpaper" component={WallpaperScreen} />
 
             {/* Administration */}
+            {isAdministrator && (
+              <Stack.Group>
+                <Stack.Screen name="UserDetail" getComponent={() => UserDetailScreen} />
+                <Stack.Screen name="NewInvitation" getComponent={() => NewInvitationScreen} />
+                <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} />
+                <Stack.Screen name="NewGroup" getComponent={() => NewGroupScreen} />
+                <Stack.Screen name="GroupSettings" getComponent={() => GroupSettingsScreen} />
+                <Stack.Screen name="RenameGroup" getComponent={() => RenameGroupScreen} />
+                <Stack.Screen name="GroupRetention" getComponent={() => GroupRetentionScreen} />
+                <Stack.Screen name="AddMembers" getComponent={() => AddMembersScreen} />
+                <Stack.Screen name="DeviceDetail" getComponent={() => DeviceDetailScreen} />
+                <Stack.Screen name="AuditLog" getComponent={() => AuditLogScreen} />
+              </Stack.Group>
+            )}
           </Stack.Group>
         )}
       </Stack.Navigator>

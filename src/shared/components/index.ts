@@ -26,6 +26,7 @@ export * from './Notice';
 export * from './OptionRow';
 export * from './PageFooter';
 export * from './PermissionSheet';
+export * from './PersonRow';
 export * from './PressableScale';
 export * from './ProfileHeader';
 export * from './Screen';

@@ -2,5 +2,6 @@ export * from './useAndroidBackButton';
 export * from './useDateFormats';
 export * from './useIsTallWindow';
 export * from './useNow';
+export * from './usePersonName';
 export * from './usePlatform';
 export * from './useRequiredContext';

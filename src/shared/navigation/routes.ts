@@ -34,7 +34,16 @@ export type RootRoutes = {
   Wallpaper: { groupId?: string } | undefined;
 
   // Administration
+  UserDetail: { userId: string };
+  NewInvitation: { groupId?: string } | undefined;
+  Invitation: { userId: string };
+  NewGroup: undefined;
   GroupSettings: { groupId: string };
+  RenameGroup: { groupId: string };
+  GroupRetention: { groupId: string };
+  AddMembers: { groupId: string };
+  DeviceDetail: { deviceId: string };
+  AuditLog: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

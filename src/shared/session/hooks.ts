@@ -19,3 +19,7 @@ export function useCurrentUser(): User {
   if (!currentUser) throw new Error('useCurrentUser was called without a session');
   return currentUser;
 }
+
+export function useIsAdministrator(): boolean {
+  return useSession(state => state.user?.role === 'admin');
+}

@@ -1,4 +1,4 @@
-export { useCurrentUser, useSession } from './hooks';
+export { useCurrentUser, useIsAdministrator, useSession } from './hooks';
 export { SessionManager } from './SessionManager';
 export type { SessionRuntime, SessionState, SessionStatus } from './SessionManager';
 export { SignOutQueue } from './SignOutQueue';

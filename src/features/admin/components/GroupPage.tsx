@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import type { AdminGroup } from '@shared/api';
+
+import { useAdminGroups } from '../hooks/adminQueries';
+import { useListItem } from '../hooks/useListItem';
+import { AdminPage } from './AdminPage';
+import { QueryContent } from './QueryContent';
+
+interface GroupPageProps {
+  title: string;
+  groupId: string;
+  children: (group: AdminGroup) => ReactElement;
+}
+
+/** An `AdminPage` about one group, which closes when the group is deleted. */
+export function GroupPage({ title, groupId, children }: GroupPageProps): ReactElement {
+  const groupsQuery = useAdminGroups();
+  const group = useListItem(groupsQuery, ({ id }) => id === groupId);
+  return (
+    <AdminPage title={title}>
+      <QueryContent queries={[groupsQuery]}>{group && children(group)}</QueryContent>
+    </AdminPage>
+  );
+}

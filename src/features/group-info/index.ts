@@ -1,0 +1,1 @@
+export { GroupInfoScreen } from './screens/GroupInfoScreen';

@@ -1,0 +1,5 @@
+import type { ApiClient } from '@shared/api';
+
+export async function leaveGroup(api: ApiClient, groupId: string): Promise<void> {
+  await api.delete(`/groups/${groupId}/membership`);
+}

@@ -1,0 +1,60 @@
+import { foldText, splitSearchTerms } from '@shared/utils/foldText';
+
+/** The number of characters that an excerpt keeps before its first match. */
+const CONTEXT_LENGTH = 24;
+const MAX_EXCERPT_LENGTH = 240;
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Returns, for each of `characters`, whether it is part of a word of `query`. */
+function markMatches(characters: string[], query: string): boolean[] {
+  const foldedCharacters = characters.map(foldText);
+  const foldedText = foldedCharacters.join('');
+  const isOffsetMatched = new Array<boolean>(foldedText.length).fill(false);
+  for (const term of splitSearchTerms(query)) {
+    let start = foldedText.indexOf(term);
+    while (start !== -1) {
+      isOffsetMatched.fill(true, start, start + term.length);
+      start = foldedText.indexOf(term, start + 1);
+    }
+  }
+  let offset = 0;
+  return foldedCharacters.map(({ length }) => {
+    offset += length;
+    return isOffsetMatched.slice(offset - length, offset).includes(true);
+  });
+}
+
+function findExcerptStart(characters: string[], firstMatchIndex: number): number {
+  if (firstMatchIndex <= CONTEXT_LENGTH) return 0;
+  const contextStart = firstMatchIndex - CONTEXT_LENGTH;
+  const spaceIndex = characters.indexOf(' ', contextStart);
+  return spaceIndex !== -1 && spaceIndex < firstMatchIndex ? spaceIndex + 1 : contextStart;
+}
+
+/**
+ * Splits `text` into segments that do or do not match a word of `query`, ignoring case and accents.
+ * The result starts shortly before the first match.
+ */
+export function createExcerpt(text: string, query: string): TextSegment[] {
+  // A character keeps its combining marks, so that no segment boundary separates them.
+  const characters =
+    text
+      .replace(/\s+/g, ' ')
+      .trim()
+      .match(/.\p{M}*/gu) ?? [];
+  const matches = markMatches(characters, query);
+  const start = findExcerptStart(characters, matches.indexOf(true));
+
+  const segments: TextSegment[] = start > 0 ? [{ text: '…', isMatch: false }] : [];
+  characters.slice(start, start + MAX_EXCERPT_LENGTH).forEach((character, index) => {
+    const isMatch = matches[start + index] === true;
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
+    else segments.push({ text: character, isMatch });
+  });
+  return segments;
+}

@@ -1,0 +1,14 @@
+/** Groups `items` by key, keeping the order of keys and of items. */
+export function groupItems<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
