@@ -6,17 +6,24 @@ const BASE_LETTERS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
-  ð: 'd',
-  þ: 'th',
+  ħ: 'h',
   ı: 'i',
   ς: 'σ',
   '‘': "'",
   '’': "'",
+  '“': '"',
+  '”': '"',
 };
 
-/** Returns `text` without case and accents, for comparison. */
+/**
+ * Invisible characters, and the marks of Latin, Greek, Cyrillic, Hebrew and Arabic. Other marks,
+ * such as Indic vowel signs, distinguish letters.
+ */
+const IGNORED_CHARACTERS = /\p{Cf}|(?=\p{Mn})[\u0300-\u0670\ufe00-\ufe0f]/gu;
+
+/** Returns `text` without case and accents, by the rules of the server's search. */
 export function foldText(text: string): string {
-  const unmarkedText = text.normalize('NFKD').replace(/\p{Mn}/gu, '');
+  const unmarkedText = text.normalize('NFKD').replace(IGNORED_CHARACTERS, '').normalize('NFC');
   return Array.from(unmarkedText.toLowerCase(), letter => BASE_LETTERS[letter] ?? letter).join('');
 }
 
