@@ -5,7 +5,7 @@ import globals from 'globals';
 import { fileURLToPath } from 'node:url';
 import typescript from 'typescript-eslint';
 
-const testFiles = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'src/test-utils/**'];
+const testFiles = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'e2e/screenshots/**', 'src/test-utils/**'];
 
 const boundaries = {
   dev: {
@@ -48,6 +48,8 @@ export default defineConfig(
     extends: [typescript.configs.recommended],
     rules: {
       eqeqeq: ['error', 'smart'],
+      // A Playwright fixture without dependencies takes an empty pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -100,7 +100,7 @@ export class FakeCoarseLocation implements CoarseLocation {
   /** The user's answer to the permission prompt. */
   grantsOnRequest = true;
   permissionRequestCount = 0;
-  coordinates: Coordinates | null = { latitude: 45.5231, longitude: -122.6765 };
+  coordinates: Coordinates | null = { latitude: 48.8566, longitude: 2.3522 };
 
   async requestPermission(): Promise<boolean> {
     this.permissionRequestCount += 1;

@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+
+import { SetupError } from './SetupError';
+
+async function probePort(port: number): Promise<number> {
+  const server = createServer().listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  const address = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return address.port;
+}
+
+export function findFreePort(): Promise<number> {
+  return probePort(0);
+}
+
+/** `variableName` is the setting that chooses `port`. */
+export async function requireFreePort(port: number, variableName: string): Promise<void> {
+  await probePort(port).catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that uses it, or set ${variableName} in .env.`
+        : `Cannot listen on ${variableName} (${error.message}). Set another port in .env.`,
+    );
+  });
+}

@@ -1,0 +1,139 @@
+import { test as base, type BrowserContext, type Page } from '@playwright/test';
+import express, { Router } from 'express';
+
+import type { Schemas } from '../../dev/api/DevApi';
+import { Person } from '../../dev/api/Person';
+import { startPreviewServer } from '../../dev/preview-server/server';
+import { DevServer, unlimitedRates, type DevServerOptions } from '../../dev/runner/DevServer';
+import { seedFamily, type FamilySessions, type PersonKey } from '../../dev/seed';
+import { testLogins } from '../../dev/testLogins';
+import { createServerStorage, deleteServerStorage } from './serverStorage';
+
+interface SeedTemplate {
+  storage: DevServerOptions;
+  sessions: FamilySessions;
+}
+
+interface OpenAppOptions {
+  /** The URL that launches the app. */
+  link?: string;
+  os?: 'ios';
+  /** Runs before the page loads, for `page.route` and `page.clock`. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+export interface Fixtures {
+  /** Starts the test's server with a copy of the seed. Set it with `test.use`. */
+  isSeeded: boolean;
+  /** The real Go server, with a database and a media directory for this test alone. */
+  server: DevServer;
+  /** Serves the app, and forwards its requests to `server`. */
+  previewUrl: string;
+  /** The first administrator, Elena Moreno. */
+  admin: Person;
+  /** Invites `name` and signs them in. "Ana Sol" gets the contact ana.sol@example.com. */
+  createPerson: (name: string, fields?: Partial<Schemas['NewInvitation']>) => Promise<Person>;
+  /** The seeded people. Needs `isSeeded`. */
+  family: Record<PersonKey, Person>;
+  /** Opens the app on a new phone: on the device session of `person`, or signed out. */
+  openApp: (person?: Person, options?: OpenAppOptions) => Promise<Page>;
+  /** The system bars of each phone, in dp. */
+  safeAreaInsets: { top: number; bottom: number };
+}
+
+interface WorkerFixtures {
+  /** Seeds on the first call. */
+  getSeedTemplate: () => Promise<SeedTemplate>;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  isSeeded: [false, { option: true }],
+  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+
+  getSeedTemplate: [
+    async ({}, use) => {
+      let storage: DevServerOptions | undefined;
+      let template: SeedTemplate | undefined;
+      await use(async () => {
+        storage ??= await createServerStorage();
+        return (template ??= { storage, sessions: await seedFamily(storage) });
+      });
+      if (storage) await deleteServerStorage(storage);
+    },
+    { scope: 'worker' },
+  ],
+
+  server: [
+    async ({ isSeeded, getSeedTemplate }, use, testInfo) => {
+      const template = isSeeded ? await getSeedTemplate() : undefined;
+      const storage = await createServerStorage(template?.storage);
+      const server = new DevServer({ ...storage, environment: unlimitedRates });
+      try {
+        await server.start();
+        await use(server);
+      } finally {
+        await server.stop();
+        await deleteServerStorage(storage);
+      }
+      if (testInfo.errors.length > 0) await testInfo.attach('server.log', { body: server.output });
+    },
+    { timeout: 180_000 },
+  ],
+
+  previewUrl: async ({ server }, use) => {
+    const serveBuild = Router().use('/preview', express.static(server.options.binaryDirectory));
+    const preview = await startPreviewServer({ port: 0, apiUrl: server.url, serveBuild });
+    await use(preview.url);
+    preview.stop();
+  },
+
+  admin: async ({ server, isSeeded, getSeedTemplate }, use) => {
+    const { displayName, contact } = testLogins.admin;
+    if (isSeeded) return use(new Person(server, (await getSeedTemplate()).sessions.elena));
+    const invitationCode = await server.inviteAsOperator(displayName, contact, 'admin');
+    await use(await Person.signIn(server, contact, { invitationCode }));
+  },
+
+  createPerson: async ({ server, admin }, use) => {
+    await use(async (name, fields) => {
+      const localPart = name
+        .toLowerCase()
+        .match(/[a-z0-9]+/g)
+        ?.join('.');
+      const { code, contact } = await admin.createInvitation(
+        name,
+        `${localPart}@example.com`,
+        fields,
+      );
+      return Person.signIn(server, contact, { invitationCode: code });
+    });
+  },
+
+  family: async ({ server, isSeeded, getSeedTemplate }, use) => {
+    if (!isSeeded) throw new Error('The family fixture needs test.use({ isSeeded: true })');
+    const entries = Object.entries((await getSeedTemplate()).sessions);
+    const people = entries.map(([key, session]) => [key, new Person(server, session)]);
+    await use(Object.fromEntries(people));
+  },
+
+  openApp: async ({ browser, previewUrl, safeAreaInsets }, use) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+    await use(async (person, { prepare, ...parameters } = {}) => {
+      const context = await browser.newContext({ baseURL: previewUrl });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => uncaughtErrors.push(error));
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+      await prepare?.(page);
+      await page.goto(`/?${new URLSearchParams(parameters)}`);
+      await page.waitForFunction(() => 'startSession' in window);
+      if (person) await page.evaluate(session => window.startSession(session), person.session);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    // An uncaught error would crash the app on a phone.
+    if (uncaughtErrors[0]) throw uncaughtErrors[0];
+  },
+});

@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { resolveProjectPath } from '../../dev/paths';
+import { test } from './fixtures';
+
+export const screenshotDirectory = resolveProjectPath('screenshots');
+export const colorSchemes = ['light', 'dark'] as const;
+
+const maxFrameCount = 8;
+
+export interface SceneFixtures {
+  /** What `capture` does: write screenshots, or assert that axe finds no serious violation. */
+  sceneMode: 'screenshot' | 'accessibility';
+  /** Records the current state of `page` as `name`, in each colour scheme. */
+  capture: (page: Page, name: string) => Promise<void>;
+}
+
+/** Returns the first frame that equals the one before it, or the last of an endless animation. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let previousFrame: Buffer = Buffer.alloc(0);
+  for (let frameCount = 0; frameCount < maxFrameCount; frameCount++) {
+    const frame = await page.screenshot({ animations: 'disabled' });
+    if (frame.equals(previousFrame)) break;
+    previousFrame = frame;
+  }
+  return previousFrame;
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`));
+}
+
+/** A test that brings the app into some states and calls `capture` for each. */
+export const scene = test.extend<SceneFixtures>({
+  sceneMode: ['accessibility', { option: true }],
+  reducedMotion: 'reduce',
+
+  capture: async ({ sceneMode, viewport }, use, testInfo) => {
+    const feature = path.parse(testInfo.file).name;
+    const directory = path.join(
+      screenshotDirectory,
+      feature,
+      `${viewport?.width}x${viewport?.height}`,
+    );
+    await use(async (page, name) => {
+      for (const colorScheme of colorSchemes) {
+        await page.emulateMedia({ colorScheme });
+        const screenshot = await takeStableScreenshot(page);
+        if (sceneMode === 'accessibility') {
+          expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+        } else {
+          await mkdir(directory, { recursive: true });
+          await writeFile(path.join(directory, `${name}.${colorScheme}.png`), screenshot);
+        }
+      }
+    });
+  },
+});
+
+/** A scene whose server starts with the seeded family. */
+export const seededScene = scene.extend({ isSeeded: true });
