@@ -60,7 +60,7 @@ export class FakeChatServer {
   joinGroup(id: string, fields: Partial<Group> = {}): void {
     const joinedAt = new Date().toISOString();
     if (!this.messagesByGroup.has(id)) this.messagesByGroup.set(id, []);
-    const revision = Math.max(0, ...this.listMessages(id).map((message) => message.revision));
+    const revision = Math.max(0, ...this.listMessages(id).map(message => message.revision));
     this.groups.set(id, {
       id,
       name: id,
@@ -109,7 +109,7 @@ export class FakeChatServer {
   }
 
   listMessages(groupId: string): Message[] {
-    return this.messagesByGroup.get(groupId)!.map((message) => this.resolveMessage(message));
+    return this.messagesByGroup.get(groupId)!.map(message => this.resolveMessage(message));
   }
 
   /** Posts as the other member, unless `fields` names a sender. */
@@ -175,7 +175,7 @@ export class FakeChatServer {
   /** Returns the answer to a `message.send` frame. */
   handleSend({ groupId, clientId, text = null, ...fields }: SocketMessage): ServerFrame {
     const group = this.groups.get(groupId);
-    const stored = this.messagesByGroup.get(groupId)?.find((item) => item.clientId === clientId);
+    const stored = this.messagesByGroup.get(groupId)?.find(item => item.clientId === clientId);
     if (!group || (!stored && !group.postingAllowed)) {
       const code = group ? 'posting_forbidden' : 'not_found';
       return { type: 'message.rejected', data: { clientId, status: group ? 403 : 404, code } };
@@ -192,7 +192,7 @@ export class FakeChatServer {
     if (request.path === '/me') return { status: 200, data: this.user };
     if (request.path === '/auth/sign-out') return { status: 204 };
     if (request.path === '/groups') {
-      const groups = [...this.groups.keys()].map((id) => this.getGroup(id));
+      const groups = [...this.groups.keys()].map(id => this.getGroup(id));
       return { status: 200, data: { groups } };
     }
     const [, groupId = '', route] = /^\/groups\/([^/]+)\/?(.*)$/.exec(request.path) ?? [];
@@ -266,7 +266,9 @@ export class FakeChatServer {
     return {
       ...message,
       senderName: this.displayNames[message.senderId]!,
-      replyTo: quoted ? { ...toQuote(quoted), senderName: this.displayNames[quoted.senderId]! } : null,
+      replyTo: quoted
+        ? { ...toQuote(quoted), senderName: this.displayNames[quoted.senderId]! }
+        : null,
     };
   }
 }

@@ -32,10 +32,10 @@ export class FakeTransport implements Transport {
   private isAuthenticated = false;
 
   constructor(private readonly server: FakeChatServer) {
-    server.publishFrame = (frame) => this.isAuthenticated && this.sendToApp(frame);
+    server.publishFrame = frame => this.isAuthenticated && this.sendToApp(frame);
   }
 
-  readonly httpAdapter: AxiosAdapter = (config) =>
+  readonly httpAdapter: AxiosAdapter = config =>
     new Promise((resolve, reject) => {
       const fail = () => reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
       config.signal?.addEventListener?.('abort', fail);
@@ -79,7 +79,7 @@ export class FakeTransport implements Transport {
   /** Holds back the packets with `label`, and returns the list that collects them. */
   holdPackets(label: string): Packet[] {
     const packets: Packet[] = [];
-    this.interceptPacket = (packet) => packet.label === label && packets.push(packet) > 0;
+    this.interceptPacket = packet => packet.label === label && packets.push(packet) > 0;
     return packets;
   }
 

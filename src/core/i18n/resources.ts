@@ -7,6 +7,7 @@ import location from '@features/location/locales/en.json';
 import search from '@features/search/locales/en.json';
 import settings from '@features/settings/locales/en.json';
 import wallpaper from '@features/wallpaper/locales/en.json';
+import notifications from '@features/notifications/locales/en.json';
 import common from '@shared/locales/en.json';
 
 /** One namespace per feature, beside the default `common`. */
@@ -21,4 +22,5 @@ export const englishResources = {
   search,
   settings,
   wallpaper,
+  notifications,
 };

@@ -1,6 +1,7 @@
 import type { AppConfig } from '@config/appConfig';
 import { startLocationReporting } from '@features/location';
 import { startWallpaperCleanup } from '@features/wallpaper';
+import { startNotifications } from '@features/notifications';
 import type { Platform, Unsubscribe } from '@platform';
 import type { Services } from '@shared/services';
 
@@ -13,6 +14,7 @@ const NETWORK_TRANSPORT: Transport = { openSocket: url => new WebSocket(url) };
 /** The parts of features that run without React. Each returns the function that stops it. */
 const FEATURE_STARTERS: ((services: Services) => Unsubscribe)[] = [
   startLocationReporting,
+  startNotifications,
   startWallpaperCleanup,
 ];
 

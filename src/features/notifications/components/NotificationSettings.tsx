@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { logError } from '@shared/async';
-import { Card, IconTile, ListRow, Section, Skeleton } from '@shared/components';
+import { Card, IconTile, ListRow, ListSkeleton, Section } from '@shared/components';
 import { usePlatform } from '@shared/hooks';
 
 import { useNotificationStatus } from '../hooks/useNotificationStatus';
@@ -21,7 +21,7 @@ export function NotificationSettings(): ReactElement {
     >
       <Card>
         {permission === null ? (
-          <Skeleton className="h-[82px]" />
+          <ListSkeleton rowCount={1} />
         ) : (
           <ListRow
             title={t(`settings.${permission}.title`)}

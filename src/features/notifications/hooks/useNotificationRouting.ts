@@ -10,7 +10,7 @@ import { tapStore } from '../store/tapStore';
 export function useNotificationRouting(): void {
   const navigation = useAppNavigation();
   const { sync } = useServices();
-  const tappedGroupId = useStore(tapStore, (state) => state.groupId);
+  const tappedGroupId = useStore(tapStore, state => state.groupId);
 
   useEffect(() => {
     async function openGroup(groupId: string): Promise<void> {

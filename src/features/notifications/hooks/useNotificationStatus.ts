@@ -31,7 +31,7 @@ export function useNotificationStatus(): NotificationStatus & { promptForPermiss
 
   useEffect(() => {
     readStatus();
-    return lifecycle.subscribe((isForeground) => isForeground && readStatus());
+    return lifecycle.subscribe(isForeground => isForeground && readStatus());
   }, [lifecycle, readStatus]);
 
   return {

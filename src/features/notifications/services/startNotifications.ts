@@ -26,7 +26,7 @@ function listClearedGroupIds(state: GroupsState, previousState: GroupsState): st
   return previousState.groups
     .filter(({ unreadCount }) => unreadCount > 0)
     .map(({ id }) => id)
-    .filter((groupId) => !state.groups.find(({ id }) => id === groupId)?.unreadCount);
+    .filter(groupId => !state.groups.find(({ id }) => id === groupId)?.unreadCount);
 }
 
 /** Shows, cancels and records taps on notifications, with or without a mounted React root. */
@@ -51,9 +51,9 @@ export function startNotifications(services: Services): Unsubscribe {
   }
 
   const subscriptions = [
-    gateway.onWake((wake) => void showActivity(services, wake).catch(logError)),
-    notifications.onTap((groupId) => tapStore.setState({ groupId })),
-    lifecycle.subscribe((isForeground) => isForeground && updateDelivery()),
+    gateway.onWake(wake => void showActivity(services, wake).catch(logError)),
+    notifications.onTap(groupId => tapStore.setState({ groupId })),
+    lifecycle.subscribe(isForeground => isForeground && updateDelivery()),
     session.store.subscribe(({ deviceId, status }, previous) => {
       if (deviceId && deviceId !== previous.deviceId) gateway.register(deviceId).catch(logError);
       if (status === 'signedOut') tapStore.setState({ groupId: null });
@@ -66,5 +66,5 @@ export function startNotifications(services: Services): Unsubscribe {
       }
     }),
   ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
