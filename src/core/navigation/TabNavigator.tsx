@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AdminScreen, useHasUnusualDevices } from '@features/admin';
 import { ChatsScreen } from '@features/chats';
+import { useNotificationRouting } from '@features/notifications';
 import { SettingsScreen } from '@features/settings';
 import type { TabRoutes } from '@shared/navigation';
 import { useIsAdministrator } from '@shared/session';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   const isAdministrator = useIsAdministrator();
   const hasUnusualDevices = useHasUnusualDevices();
+  useNotificationRouting();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
