@@ -191,6 +191,7 @@ export class FakeChatServer {
     if (intercepted) return intercepted;
     if (request.path === '/me') return { status: 200, data: this.user };
     if (request.path === '/auth/sign-out') return { status: 204 };
+    if (request.path === '/devices/location') return { status: 204 };
     if (request.path === '/groups') {
       const groups = [...this.groups.keys()].map(id => this.getGroup(id));
       return { status: 200, data: { groups } };

@@ -17,7 +17,6 @@ setUpHarness(newHarness => {
     '/invitations/check': { status: 204 },
     '/auth/code': { status: 202 },
     '/auth/verify': { status: 200, data: harness.server.createSession() },
-    '/devices/location': { status: 204 },
   };
   harness.server.interceptRequest = ({ path }) => responses[path];
 });
@@ -27,7 +26,9 @@ function createRateLimit(code: 'sign_in_locked' | 'code_resend_too_soon', second
 }
 
 function listRequestBodies(path: string) {
-  return harness.transport.requests.filter(request => request.path === path).map(({ body }) => body);
+  return harness.transport.requests
+    .filter(request => request.path === path)
+    .map(({ body }) => body);
 }
 
 function getServerUrl() {

@@ -49,7 +49,7 @@ test('a draft replaces the preview', async () => {
 
 test('a message queued offline is shown as sending, below the banner', async () => {
   await openChats();
-  await settleApp(() => harness.setOnline(false));
+  await settleApp(() => harness.setOnline(false), 1000);
   await settleApp(() => harness.services.outbox.enqueueText({ groupId: 'family', text: 'flour' }));
 
   expect(getRow(/^family, Sending: flour/)).toBeVisible();

@@ -8,8 +8,6 @@ let harness: ServicesHarness;
 setUpHarness(newHarness => {
   harness = newHarness;
   harness.platform.location.isGranted = true;
-  harness.server.interceptRequest = ({ path }) =>
-    path === '/devices/location' ? { status: 204 } : undefined;
 });
 
 function listReports() {

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Screen, ScrollContent, TabHeader, Text } from '@shared/components';
+import { NotificationSettings } from '@features/notifications';
+import { Card, Screen, ScrollContent, Section, TabHeader, Text } from '@shared/components';
 import { usePlatform } from '@shared/hooks';
 import { useSession } from '@shared/session';
 import { getServerHost } from '@shared/utils/getServerHost';
@@ -24,9 +25,12 @@ export function SettingsScreen(): ReactElement {
         <ProfileCard />
         <AppearanceSection />
         <PrivacySection />
-        <Card className="py-1">
-          <EmailReminderRow />
-        </Card>
+        <Section title={t('notifications')}>
+          <Card className="py-1">
+            <NotificationSettings />
+            <EmailReminderRow />
+          </Card>
+        </Section>
         <SignOutCard />
         <View className="gap-0.5">
           <Text variant="caption" color="textSecondary" className="text-center">
