@@ -17,58 +17,58 @@ import (
 )
 
 func TestSocketSendReachesMembersAndIsAcknowledged(t *testing.T) {
-	f := createFamily(t)
-	sender, recipient := f.ben.OpenSocket(), f.cleo.OpenSocket()
+	family := apptest.CreateFamily(t)
+	sender, recipient := family.Ben.OpenSocket(), family.Cleo.OpenSocket()
 	clientID := uuid.New()
 
-	sender.WriteMessage(f.groupID, object{"clientId": clientID, "text": "Dinner at 7"})
+	sender.WriteMessage(family.GroupID, object{"clientId": clientID, "text": "Dinner at 7"})
 
 	stored := recipient.ReadMessage("message.new")
-	require.Equal(t, []api.Message{stored}, f.cleo.GetPage(f.groupID, "/messages").Messages)
+	require.Equal(t, []api.Message{stored}, family.Cleo.GetPage(family.GroupID, "/messages").Messages)
 	require.Equal(t, stored, sender.ReadMessage("message.new"))
 	require.Equal(t, api.MessageAck{ClientID: clientID, Message: stored}, apptest.ReadData[api.MessageAck](sender, "message.ack"))
 }
 
 func TestAdministratorOutsideGroupGetsNoMessageEvent(t *testing.T) {
-	f := createFamily(t)
-	outsider := f.server.CreateAdmin("Dan").OpenSocket()
+	family := apptest.CreateFamily(t)
+	outsider := family.Server.CreateAdmin("Dan").OpenSocket()
 
-	f.ben.SendText(f.groupID, "Surprise party")
+	family.Ben.SendText(family.GroupID, "Surprise party")
 
 	require.Empty(t, outsider.ReadPendingTypes())
 }
 
 func TestRetryAfterLostAckPublishesNoSecondEvent(t *testing.T) {
-	f := createFamily(t)
+	family := apptest.CreateFamily(t)
 	fields := object{"clientId": uuid.New(), "text": "milk"}
-	first := f.ben.SendMessage(f.groupID, fields)
-	sender, recipient := f.ben.OpenSocket(), f.cleo.OpenSocket()
+	first := family.Ben.SendMessage(family.GroupID, fields)
+	sender, recipient := family.Ben.OpenSocket(), family.Cleo.OpenSocket()
 
-	sender.WriteMessage(f.groupID, fields)
+	sender.WriteMessage(family.GroupID, fields)
 
 	require.Equal(t, first, sender.ReadMessage("message.ack"))
 	require.Empty(t, recipient.ReadPendingTypes())
 }
 
 func TestPipelinedSendsKeepTheirOrder(t *testing.T) {
-	f := createFamily(t)
-	sender := f.ben.OpenSocket()
+	family := apptest.CreateFamily(t)
+	sender := family.Ben.OpenSocket()
 
 	for _, text := range []string{"flour", "eggs", "milk"} {
-		sender.WriteMessage(f.groupID, object{"text": text})
+		sender.WriteMessage(family.GroupID, object{"text": text})
 	}
 
 	sender.ReadPendingTypes()
-	require.Equal(t, []string{"flour", "eggs", "milk"}, apptest.ListTexts(f.cleo.GetPage(f.groupID, "/messages").Messages))
+	require.Equal(t, []string{"flour", "eggs", "milk"}, apptest.ListTexts(family.Cleo.GetPage(family.GroupID, "/messages").Messages))
 }
 
 func TestConcurrentSendsArriveInSequenceOrderWithoutGaps(t *testing.T) {
-	f := createFamily(t)
-	recipient := f.ana.OpenSocket()
+	family := apptest.CreateFamily(t)
+	recipient := family.Ana.OpenSocket()
 
 	var senders sync.WaitGroup
 	for index := range 40 {
-		senders.Go(func() { f.ben.SendText(f.groupID, fmt.Sprint(index)) })
+		senders.Go(func() { family.Ben.SendText(family.GroupID, fmt.Sprint(index)) })
 	}
 	senders.Wait()
 
@@ -78,17 +78,17 @@ func TestConcurrentSendsArriveInSequenceOrderWithoutGaps(t *testing.T) {
 }
 
 func TestSocketAcceptsLongestTextAsJSONEscapes(t *testing.T) {
-	f := createFamily(t)
-	sender := f.ben.OpenSocket()
+	family := apptest.CreateFamily(t)
+	sender := family.Ben.OpenSocket()
 
-	sender.WriteMessage(f.groupID, object{"text": json.RawMessage(`"` + strings.Repeat(`\ud83d\ude02`, 4000) + `"`)})
+	sender.WriteMessage(family.GroupID, object{"text": json.RawMessage(`"` + strings.Repeat(`\ud83d\ude02`, 4000) + `"`)})
 
 	require.Equal(t, strings.Repeat("😂", 4000), *sender.ReadMessage("message.new").Text)
 }
 
 func TestSocketRejectsInvalidMessagesAndStaysOpen(t *testing.T) {
-	f := createFamily(t)
-	sender := f.ben.OpenSocket()
+	family := apptest.CreateFamily(t)
+	sender := family.Ben.OpenSocket()
 	for name, testCase := range map[string]struct {
 		fields         object
 		expectedStatus int
@@ -102,7 +102,7 @@ func TestSocketRejectsInvalidMessagesAndStaysOpen(t *testing.T) {
 		clientID := uuid.New()
 		testCase.fields["clientId"] = clientID
 
-		sender.WriteMessage(f.groupID, testCase.fields)
+		sender.WriteMessage(family.GroupID, testCase.fields)
 
 		expected := api.MessageRejection{ClientID: clientID, Status: testCase.expectedStatus, Code: testCase.expectedCode}
 		require.Equal(t, expected, apptest.ReadData[api.MessageRejection](sender, "message.rejected"), name)
@@ -110,69 +110,69 @@ func TestSocketRejectsInvalidMessagesAndStaysOpen(t *testing.T) {
 }
 
 func TestSocketAndHTTPShareTheRateLimitOfADevice(t *testing.T) {
-	f := createFamily(t, func(dependencies *app.Dependencies) { dependencies.Config.MessagesPerMinute = 2 })
-	f.ben.SendText(f.groupID, "one")
-	f.ben.SendText(f.groupID, "two")
-	sender := f.ben.OpenSocket()
+	family := apptest.CreateFamily(t, func(dependencies *app.Dependencies) { dependencies.Config.MessagesPerMinute = 2 })
+	family.Ben.SendText(family.GroupID, "one")
+	family.Ben.SendText(family.GroupID, "two")
+	sender := family.Ben.OpenSocket()
 	clientID := uuid.New()
 
-	sender.WriteMessage(f.groupID, object{"clientId": clientID, "text": "three"})
+	sender.WriteMessage(family.GroupID, object{"clientId": clientID, "text": "three"})
 
 	expected := api.MessageRejection{ClientID: clientID, Status: 429, Code: "rate_limited", RetryAfterSeconds: new(30)}
 	require.Equal(t, expected, apptest.ReadData[api.MessageRejection](sender, "message.rejected"))
 }
 
 func TestRemovedMemberWithOpenSocketGetsNoLaterEvent(t *testing.T) {
-	f := createFamily(t)
-	removed := f.cleo.OpenSocket()
+	family := apptest.CreateFamily(t)
+	removed := family.Cleo.OpenSocket()
 
-	f.ana.RemoveMember(f.groupID, f.cleo)
-	f.ben.SendText(f.groupID, "after the removal")
+	family.Ana.RemoveMember(family.GroupID, family.Cleo)
+	family.Ben.SendText(family.GroupID, "after the removal")
 
 	require.Equal(t, []string{"membership.changed"}, removed.ReadPendingTypes())
 }
 
 func TestRemovedMemberWithOpenSocketCannotSend(t *testing.T) {
-	f := createFamily(t)
-	removed := f.cleo.OpenSocket()
-	f.ana.RemoveMember(f.groupID, f.cleo)
+	family := apptest.CreateFamily(t)
+	removed := family.Cleo.OpenSocket()
+	family.Ana.RemoveMember(family.GroupID, family.Cleo)
 	removed.RequireFrame("membership.changed")
 
-	removed.WriteMessage(f.groupID, object{"text": "still here?"})
+	removed.WriteMessage(family.GroupID, object{"text": "still here?"})
 
 	require.Equal(t, 404, apptest.ReadData[api.MessageRejection](removed, "message.rejected").Status)
 }
 
 func TestTypingReachesOnlyOtherMembers(t *testing.T) {
-	f := createFamily(t)
-	typist, member, outsider := f.ben.OpenSocket(), f.cleo.OpenSocket(), f.server.CreateMember("Dan").OpenSocket()
+	family := apptest.CreateFamily(t)
+	typist, member, outsider := family.Ben.OpenSocket(), family.Cleo.OpenSocket(), family.Server.CreateMember("Dan").OpenSocket()
 
-	typist.Write("typing.start", object{"groupId": f.groupID})
+	typist.Write("typing.start", object{"groupId": family.GroupID})
 
 	require.Empty(t, typist.ReadPendingTypes())
 	require.Empty(t, outsider.ReadPendingTypes())
-	expected := api.Typist{GroupID: f.groupID, UserID: f.ben.UserID, DisplayName: "Ben"}
+	expected := api.Typist{GroupID: family.GroupID, UserID: family.Ben.UserID, DisplayName: "Ben"}
 	require.Equal(t, expected, apptest.ReadData[api.Typist](member, "typing.started"))
 }
 
 func TestTypingOfNonMemberIsDropped(t *testing.T) {
-	f := createFamily(t)
-	member, outsider := f.cleo.OpenSocket(), f.server.CreateMember("Dan").OpenSocket()
+	family := apptest.CreateFamily(t)
+	member, outsider := family.Cleo.OpenSocket(), family.Server.CreateMember("Dan").OpenSocket()
 
-	outsider.Write("typing.start", object{"groupId": f.groupID})
+	outsider.Write("typing.start", object{"groupId": family.GroupID})
 
 	require.Empty(t, outsider.ReadPendingTypes())
 	require.Empty(t, member.ReadPendingTypes())
 }
 
 func TestTypingIsThrottledToOnceInTwoSeconds(t *testing.T) {
-	f := createFamily(t)
-	typist, member := f.ben.OpenSocket(), f.cleo.OpenSocket()
+	family := apptest.CreateFamily(t)
+	typist, member := family.Ben.OpenSocket(), family.Cleo.OpenSocket()
 
 	for range 4 {
-		typist.Write("typing.start", object{"groupId": f.groupID})
+		typist.Write("typing.start", object{"groupId": family.GroupID})
 		typist.ReadPendingTypes()
-		f.server.Clock.Advance(time.Second)
+		family.Server.Clock.Advance(time.Second)
 	}
 
 	require.Equal(t, []string{"typing.started", "typing.started"}, member.ReadPendingTypes())

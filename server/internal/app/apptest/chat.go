@@ -6,6 +6,7 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"porchlight/server/api"
 )
@@ -105,4 +106,33 @@ func buildMessage(fields Object) Object {
 	message := Object{"clientId": uuid.New(), "kind": "text"}
 	maps.Copy(message, fields)
 	return message
+}
+
+// EditMessage replaces the text of message.
+func (c *Client) EditMessage(message api.Message, text string) *Response {
+	c.server.t.Helper()
+	return c.Patch(FormatMessagePath(message, ""), Object{"text": text})
+}
+
+// DeleteMessage deletes a message that the client may delete.
+func (c *Client) DeleteMessage(message api.Message) {
+	c.server.t.Helper()
+	c.Delete(FormatMessagePath(message, "")).RequireStatus(http.StatusNoContent)
+}
+
+// SetReaction sets the client's reaction to message.
+func (c *Client) SetReaction(message api.Message, emoji string) api.Message {
+	c.server.t.Helper()
+	return Decode[api.Message](c.Put(FormatMessagePath(message, "/reaction"), Object{"emoji": emoji}), http.StatusOK)
+}
+
+// ListAuditSummaries returns "actor action subject group detail" for each entry, oldest first,
+// without the fields that are null.
+func (s *Server) ListAuditSummaries() []string {
+	s.t.Helper()
+	var summaries []string
+	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), `SELECT ARRAY(
+		SELECT concat_ws(' ', actor_name, action, subject_name, group_name, detail) FROM audit_entries ORDER BY id
+	)`).Scan(&summaries))
+	return summaries
 }

@@ -33,7 +33,13 @@ type Frame struct {
 // DialSocket connects to the socket of the server at serverURL, without authenticating.
 func DialSocket(t testing.TB, serverURL string) *Socket {
 	t.Helper()
-	connection, response, err := websocket.Dial(t.Context(), serverURL+"/socket", nil)
+	return DialSocketWithOptions(t, serverURL, nil)
+}
+
+// DialSocketWithOptions is DialSocket with options for the WebSocket client.
+func DialSocketWithOptions(t testing.TB, serverURL string, options *websocket.DialOptions) *Socket {
+	t.Helper()
+	connection, response, err := websocket.Dial(t.Context(), serverURL+"/socket", options)
 	require.NoError(t, err)
 	if response.Body != nil {
 		require.NoError(t, response.Body.Close())
