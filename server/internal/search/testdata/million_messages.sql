@@ -15,8 +15,8 @@ WITH vocabulary AS MATERIALIZED (
 INSERT INTO messages (id, group_id, sender_id, client_id, sequence, revision, kind, text, view_once, created_at)
 SELECT gen_random_uuid(), groups.id, groups.created_by, gen_random_uuid(), sequence, sequence, 'text',
     (
-        SELECT string_agg(words ->> floor(power(40000, random()))::integer, ' ')
-        FROM generate_series(sequence, sequence + 7)
+        SELECT string_agg(words ->> word_index, ' ')
+        FROM (SELECT floor(power(40000, random()))::integer FROM generate_series(sequence, sequence + 7)) AS draws (word_index)
     ),
     false, timestamptz '2017-01-01Z' + sequence * interval '20 minutes'
 FROM vocabulary, groups, generate_series(1, 1000000 / (SELECT count(*) FROM groups)) AS sequence
