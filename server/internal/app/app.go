@@ -105,6 +105,7 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 			Authenticator: authenticator,
 			Messenger:     messageService,
 			Timeouts:      realtime.DefaultTimeouts,
+			Clock:         dependencies.Clock,
 			Logger:        dependencies.Logger,
 		},
 	})

@@ -177,3 +177,27 @@ func TestTypingIsThrottledToOnceInTwoSeconds(t *testing.T) {
 
 	require.Equal(t, []string{"typing.started", "typing.started"}, member.ReadPendingTypes())
 }
+
+func TestActiveSocketUpdatesLastSeenTime(t *testing.T) {
+	family := apptest.CreateFamily(t)
+	socket := family.Ben.OpenSocket()
+	family.Server.Clock.Advance(5 * time.Minute)
+
+	socket.ReadPendingTypes()
+
+	var lastSeenAt time.Time
+	row := family.Server.Pool.QueryRow(t.Context(), "SELECT last_seen_at FROM devices WHERE id = $1", family.Ben.DeviceID)
+	require.NoError(t, row.Scan(&lastSeenAt))
+	require.Equal(t, time.Date(2027, time.March, 1, 12, 5, 0, 0, time.UTC), lastSeenAt)
+}
+
+func TestSendDuringDatabaseOutageIsRejectedAsRetryable(t *testing.T) {
+	family := apptest.CreateFamily(t)
+	socket := family.Ben.OpenSocket()
+	family.Server.Pool.Close()
+
+	socket.WriteMessage(family.GroupID, object{"text": "hello"})
+
+	require.GreaterOrEqual(t, apptest.ReadData[api.MessageRejection](socket, "message.rejected").Status, 500)
+	require.Empty(t, socket.ReadPendingTypes())
+}

@@ -13,6 +13,7 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
+	"porchlight/server/internal/clock"
 	"porchlight/server/internal/session"
 )
 
@@ -21,6 +22,8 @@ const (
 	// 4,000 code points take at most 48,000 bytes as JSON escapes.
 	maxFrameBytes    = 64 << 10
 	operationTimeout = 10 * time.Second
+	// An active socket authenticates again at this interval, which updates the device's lastSeenAt.
+	sessionRefreshInterval = 5 * time.Minute
 )
 
 // Authenticator resolves a session token. Only an ended session is an unauthorized refusal.
@@ -52,6 +55,7 @@ type Handler struct {
 	Authenticator Authenticator
 	Messenger     Messenger
 	Timeouts      Timeouts
+	Clock         clock.Clock
 	Logger        *slog.Logger
 }
 
@@ -85,7 +89,9 @@ func (h *Handler) serveSocket(socket *socket) {
 		if err != nil || !socket.isOpen() {
 			return
 		}
-		h.handleFrame(socket, payload)
+		if h.refreshSession(socket) {
+			h.handleFrame(socket, payload)
+		}
 	}
 }
 
@@ -97,8 +103,7 @@ func (h *Handler) authenticate(socket *socket) bool {
 	if !timer.Stop() || err != nil {
 		return false
 	}
-	token, err := parseToken(payload)
-	if err != nil {
+	if socket.token, err = parseToken(payload); err != nil {
 		socket.close(websocket.StatusPolicyViolation)
 		return false
 	}
@@ -107,7 +112,7 @@ func (h *Handler) authenticate(socket *socket) bool {
 	defer cancel()
 	for {
 		revocationCount := h.Hub.getRevocationCount()
-		socket.caller, err = h.Authenticator.Authenticate(ctx, token)
+		socket.caller, err = h.Authenticator.Authenticate(ctx, socket.token)
 		if err != nil {
 			if h.toRefusal(err).Code == api.ErrorCodeUnauthorized {
 				socket.close(StatusSessionEnded)
@@ -116,10 +121,28 @@ func (h *Handler) authenticate(socket *socket) bool {
 			}
 			return false
 		}
+		socket.authenticatedAt = h.Clock.Now()
 		if h.Hub.register(socket, revocationCount) {
 			return true
 		}
 	}
+}
+
+// refreshSession returns false when it finds that the session has ended.
+func (h *Handler) refreshSession(socket *socket) bool {
+	now := h.Clock.Now()
+	if now.Sub(socket.authenticatedAt) < sessionRefreshInterval {
+		return true
+	}
+	socket.authenticatedAt = now
+	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
+	defer cancel()
+	_, err := h.Authenticator.Authenticate(ctx, socket.token)
+	if err != nil && h.toRefusal(err).Code == api.ErrorCodeUnauthorized {
+		socket.endSession()
+		return false
+	}
+	return true
 }
 
 func (h *Handler) scheduleHeartbeat(socket *socket) {

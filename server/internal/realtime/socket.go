@@ -24,6 +24,9 @@ type socket struct {
 	transport  *transport
 	// caller is set before the socket is registered with the hub.
 	caller session.Caller
+	// token and authenticatedAt belong to the reader goroutine.
+	token           string
+	authenticatedAt time.Time
 
 	mutex       sync.Mutex
 	queue       [][]byte

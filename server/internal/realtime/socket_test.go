@@ -16,13 +16,14 @@ import (
 	"porchlight/server/api"
 	"porchlight/server/internal/app/apptest"
 	"porchlight/server/internal/apperror"
+	"porchlight/server/internal/clock/clocktest"
 	"porchlight/server/internal/realtime"
 	"porchlight/server/internal/session"
 )
 
 var (
-	ben           = session.Caller{UserID: uuid.New(), DeviceID: uuid.New()}
-	errSessionEnd = apperror.New(api.ErrorCodeUnauthorized, "revoked")
+	ben             = session.Caller{UserID: uuid.New(), DeviceID: uuid.New()}
+	errSessionEnded = apperror.New(api.ErrorCodeUnauthorized, "revoked")
 )
 
 type authenticatorFunc func() (session.Caller, error)
@@ -45,6 +46,7 @@ func startSocketServer(t *testing.T, options ...func(*realtime.Handler)) socketS
 		Hub:           realtime.NewHub(),
 		Authenticator: authenticatorFunc(func() (session.Caller, error) { return ben, nil }),
 		Timeouts:      realtime.DefaultTimeouts,
+		Clock:         clocktest.NewFixed(apptest.StartTime),
 		Logger:        slog.New(slog.DiscardHandler),
 	}
 	for _, option := range options {
@@ -74,7 +76,7 @@ func (s socketServer) openSocket() *apptest.Socket {
 }
 
 func TestEndedSessionClosesWith4401(t *testing.T) {
-	startSocketServer(t, withAuthenticationError(errSessionEnd)).sendToken().RequireClose(4401)
+	startSocketServer(t, withAuthenticationError(errSessionEnded)).sendToken().RequireClose(4401)
 }
 
 func TestDatabaseOutageClosesWith1013(t *testing.T) {
@@ -86,7 +88,7 @@ func TestRevocationDuringAuthenticationLeavesNoOpenSocket(t *testing.T) {
 		revoked := false
 		handler.Authenticator = authenticatorFunc(func() (session.Caller, error) {
 			if revoked {
-				return session.Caller{}, errSessionEnd
+				return session.Caller{}, errSessionEnded
 			}
 			revoked = true
 			handler.Hub.RevokeDevices(ben.DeviceID)
@@ -219,4 +221,22 @@ func TestHeartbeatDisconnectsAtTheFirstUnansweredPing(t *testing.T) {
 
 	require.Error(t, err)
 	require.Equal(t, 2, pingCount)
+}
+
+func TestDatabaseOutageDuringSessionRefreshKeepsSocketOpen(t *testing.T) {
+	clock := clocktest.NewFixed(apptest.StartTime)
+	server := startSocketServer(t, func(handler *realtime.Handler) {
+		handler.Clock = clock
+		handler.Authenticator = authenticatorFunc(func() (session.Caller, error) {
+			if clock.Now().After(apptest.StartTime) {
+				return session.Caller{}, errors.New("connection refused")
+			}
+			return ben, nil
+		})
+	})
+	socket := server.openSocket()
+
+	clock.Advance(time.Hour)
+
+	require.Empty(t, socket.ReadPendingTypes())
 }
