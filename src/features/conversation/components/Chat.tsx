@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ChatWallpaper } from '@features/wallpaper';
 import { ApiError, type Group } from '@shared/api';
 import { EmptyState, ErrorState, type TextInputHandle } from '@shared/components';
+import type { RootRoutes } from '@shared/navigation';
 import { useConnectionProblem } from '@shared/realtime';
 import { useConversation } from '@shared/sync';
 
@@ -20,11 +21,11 @@ import { MessageSheets } from './MessageSheets';
 
 interface ChatProps {
   group: Group;
-  targetSequence: number | undefined;
+  routeParams: RootRoutes['GroupChat'];
 }
 
 /** The messages of `group` with their composer and sheets. */
-export function Chat({ group, targetSequence }: ChatProps): ReactElement {
+export function Chat({ group, routeParams }: ChatProps): ReactElement {
   const { t } = useTranslation('conversation');
   const { userId } = group.membership;
   const canPost = group.postingAllowed;
@@ -35,7 +36,7 @@ export function Chat({ group, targetSequence }: ChatProps): ReactElement {
 
   const conversation = useConversation(group.id);
   const { rows, unread, outboxCount } = useRows(group, conversation);
-  const target = useScrollTarget({ conversation, rows, unread, targetSequence, store });
+  const target = useScrollTarget({ conversation, rows, unread, routeParams, store });
   const { showLatest, showMessage } = target;
   const context = useMemo(
     () => ({ userId, canPost, store, actions, showMessage }),

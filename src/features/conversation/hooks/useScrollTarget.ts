@@ -3,6 +3,7 @@ import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useStat
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@shared/components';
+import type { RootRoutes } from '@shared/navigation';
 import type { ConversationView } from '@shared/sync';
 
 import { getRowMessage, type Row, type UnreadRange } from '../services/RowBuilder';
@@ -15,7 +16,8 @@ interface ScrollTargetOptions {
   conversation: ConversationView;
   rows: Row[];
   unread: UnreadRange | null;
-  targetSequence: number | undefined;
+  /** A new object on each navigation, also to the same `targetSequence`. */
+  routeParams: RootRoutes['GroupChat'];
   store: ChatStore;
 }
 
@@ -43,13 +45,13 @@ export function useScrollTarget({
   conversation: { loadAround, loadLatest, hasNewer },
   rows,
   unread,
-  targetSequence,
+  routeParams,
   store,
 }: ScrollTargetOptions): ScrollTarget {
   const { t } = useTranslation('conversation');
   const listRef = useRef<FlashListRef<Row>>(null);
   const [{ anchor, mountCount }, setMount] = useState<{ anchor: Anchor; mountCount: number }>({
-    anchor: targetSequence ?? (unread ? 'unread' : 'latest'),
+    anchor: routeParams.targetSequence ?? (unread ? 'unread' : 'latest'),
     mountCount: 0,
   });
   const [isOpening, setIsOpening] = useState(anchor !== 'latest');
@@ -93,7 +95,7 @@ export function useScrollTarget({
     }
     setIsOpening(false);
   });
-  useEffect(() => void openTarget(targetSequence), [targetSequence]);
+  useEffect(() => void openTarget(routeParams.targetSequence), [routeParams]);
 
   return {
     listRef,

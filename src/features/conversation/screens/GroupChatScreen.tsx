@@ -12,7 +12,7 @@ import { ChatHeader } from '../components/ChatHeader';
 import { MissingGroup } from '../components/MissingGroup';
 
 export function GroupChatScreen({ route }: ScreenProps<'GroupChat'>): ReactElement {
-  const { groupId, targetSequence } = route.params;
+  const { groupId } = route.params;
   const group = useGroup(groupId);
   const bottomInset = useSafeAreaInsets().bottom;
   const [lastKnownName, setLastKnownName] = useState(group?.name);
@@ -30,7 +30,7 @@ export function GroupChatScreen({ route }: ScreenProps<'GroupChat'>): ReactEleme
           <>
             <ChatHeader group={group} />
             <ConnectionBanner />
-            <Chat key={groupId} group={group} targetSequence={targetSequence} />
+            <Chat key={groupId} group={group} routeParams={route.params} />
           </>
         ) : (
           <MissingGroup name={lastKnownName} />

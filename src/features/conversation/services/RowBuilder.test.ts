@@ -6,7 +6,13 @@ import { type Row, RowBuilder, type RowInput } from './RowBuilder';
 /** `localTime` has no offset, so it is in the time zone of the test run. */
 function createMessage(sequence: number, senderId: string, localTime = '2027-03-09T12:00') {
   const createdAt = new Date(localTime).toISOString();
-  return { sequence, senderId, createdAt, clientId: `c${sequence}`, text: `${sequence}` } as Message;
+  return {
+    sequence,
+    senderId,
+    createdAt,
+    clientId: `c${sequence}`,
+    text: `${sequence}`,
+  } as Message;
 }
 
 function createEntry(clientId: string, localTime = '2027-03-09T12:00') {

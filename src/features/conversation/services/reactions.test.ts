@@ -16,9 +16,13 @@ test('counts are ordered by frequency', () => {
 });
 
 test('a new emoji replaces the reaction of the same user', () => {
-  expect(countReactions(applyReaction(reactions, 'ana', '😂'))).toEqual([{ emoji: '😂', count: 3 }]);
+  expect(countReactions(applyReaction(reactions, 'ana', '😂'))).toEqual([
+    { emoji: '😂', count: 3 },
+  ]);
 });
 
 test('a null emoji removes the reaction of that user', () => {
-  expect(countReactions(applyReaction(reactions, 'ana', null))).toEqual([{ emoji: '😂', count: 2 }]);
+  expect(countReactions(applyReaction(reactions, 'ana', null))).toEqual([
+    { emoji: '😂', count: 2 },
+  ]);
 });
