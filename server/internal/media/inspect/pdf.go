@@ -13,6 +13,8 @@ const (
 	pdfParseTimeout   = 5 * time.Second
 	maxPDFObjectCount = 500_000
 	maxPDFDecodeBytes = 8 << 20
+	// maxPDFIndexBytes limits the index of one object stream. It fits 20,000 objects.
+	maxPDFIndexBytes = 256 << 10
 )
 
 // CountPDFPages returns nil for a document that is encrypted, damaged or too costly to parse.
@@ -42,6 +44,7 @@ func readPageCount(ctx context.Context, file io.ReadSeeker) (pageCount *int) {
 	configuration.Limits.MaxXRefEntries = maxPDFObjectCount
 	configuration.Limits.MaxObjectBytes = maxPDFDecodeBytes
 	configuration.Limits.MaxDecodeBytes = maxPDFDecodeBytes
+	configuration.Limits.MaxObjectStreamFirst = maxPDFIndexBytes
 	document, err := pdfcpu.Read(ctx, file, configuration)
 	if err != nil || document.Encrypt != nil || document.EnsurePageCount() != nil {
 		return nil

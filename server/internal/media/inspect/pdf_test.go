@@ -2,6 +2,12 @@ package inspect_test
 
 import (
 	"bytes"
+	"compress/zlib"
+	"encoding/binary"
+	"errors"
+	"fmt"
+	"io"
+	"runtime"
 	"strings"
 	"testing"
 
@@ -55,6 +61,50 @@ func TestCountPDFPagesReturnsNilForAnUnusualDocument(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) { require.Nil(t, countPages(t, content)) })
 	}
+}
+
+// newExpandingPDF returns a one-page document with 100 object streams, each with an index that
+// is padded by paddingBytes.
+func newExpandingPDF(t *testing.T, paddingBytes int) []byte {
+	document := bytes.NewBufferString("%PDF-1.7\n")
+	// An entry is a type, an offset or a containing stream, and a generation or an index.
+	entries := make([]byte, 6)
+	addEntry := func(entryType byte, position int) {
+		entries = append(binary.BigEndian.AppendUint32(append(entries, entryType), uint32(position)), 0)
+	}
+	addObject := func(object string) {
+		addEntry(1, document.Len())
+		fmt.Fprintf(document, "%d 0 obj\n%s\nendobj\n", len(entries)/6-1, object)
+	}
+	addObject("<< /Type /Catalog /Pages 2 0 R >>")
+	addObject("<< /Type /Pages /Count 1 /Kids [3 0 R] >>")
+	addObject("<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] >>")
+	var compressed bytes.Buffer
+	compressor := zlib.NewWriter(&compressed)
+	_, err := io.WriteString(compressor, "5 0"+strings.Repeat(" ", paddingBytes)+"null")
+	require.NoError(t, errors.Join(err, compressor.Close()))
+	for range 100 {
+		addObject(fmt.Sprintf("<< /Type /ObjStm /N 1 /First %d /Filter /FlateDecode /Length %d >>\nstream\n%s\nendstream",
+			3+paddingBytes, compressed.Len(), &compressed))
+		addEntry(2, len(entries)/6-1)
+	}
+	tableOffset := document.Len()
+	addObject(fmt.Sprintf("<< /Type /XRef /Size %d /W [1 4 1] /Root 1 0 R /Length %d >>\nstream\n%s\nendstream",
+		len(entries)/6, len(entries), entries))
+	fmt.Fprintf(document, "startxref\n%d\n%%%%EOF\n", tableOffset)
+	return document.Bytes()
+}
+
+func TestCountPDFPagesDoesNotInflateOversizedObjectStreams(t *testing.T) {
+	require.Equal(t, new(1), countPages(t, newExpandingPDF(t, 1)))
+	content := newExpandingPDF(t, 7<<20)
+	var before, after runtime.MemStats
+	runtime.ReadMemStats(&before)
+
+	require.Nil(t, countPages(t, content))
+
+	runtime.ReadMemStats(&after)
+	require.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(50<<20))
 }
 
 func FuzzCountPDFPages(f *testing.F) {
