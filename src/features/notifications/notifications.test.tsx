@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp, settleApp } from '@test-utils/renderApp';
+import { type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
+
+let app: ServicesHarness;
+setUpHarness(harness => (app = harness));
+
+async function openSettings() {
+  await app.signIn();
+  await renderApp(app);
+  await pressControl('Settings', 'tab');
+}
+
+describe('a tap', () => {
+  it('opens its group from a cold start', async () => {
+    await app.signIn();
+    app.kill();
+    app.platform.notifications.tapNotification('family');
+
+    await renderApp(app);
+
+    expect(screen.getByRole('button', { name: 'family, group info' })).toBeOnTheScreen();
+  });
+
+  it('stays on Chats when its group is gone', async () => {
+    await app.signIn();
+    await renderApp(app);
+
+    await settleApp(() => app.platform.notifications.tapNotification('deleted-group'));
+
+    expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  it('leads to the system settings when the permission is denied', async () => {
+    app.platform.notifications.permission = 'denied';
+    await openSettings();
+
+    await pressControl(/Notifications are off/);
+
+    expect(app.platform.links.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('leads to the battery settings when they restrict the app', async () => {
+    app.platform.backgroundDelivery.hasBatteryRestriction = true;
+    await openSettings();
+
+    await pressControl(/Battery saving may delay them/);
+
+    expect(app.platform.backgroundDelivery.batterySettingsOpenCount).toBe(1);
+  });
+
+  it('asks for the permission before the user has a group', async () => {
+    app.server.leaveGroup('family');
+    await openSettings();
+
+    await pressControl(/Turn on notifications/);
+
+    expect(screen.getByText('Notifications are on')).toBeOnTheScreen();
+  });
+
+  it('states the limit of a phone without background delivery', async () => {
+    app.platform.backgroundDelivery = null;
+
+    await openSettings();
+
+    expect(screen.getByText('Limited on iPhone')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,55 @@
+import { createErrorResponse } from '@test-utils/FakeChatServer';
+import { type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
+
+import { getErrorText } from './getErrorText';
+
+let app: ServicesHarness;
+setUpHarness(harness => (app = harness));
+
+function getRejection(config = {}) {
+  return app.services.api.get('/me', config).catch(error => error);
+}
+
+it('exposes the details of a refusal', async () => {
+  app.server.interceptRequest = () => ({
+    status: 429,
+    data: { code: 'sign_in_locked', attemptsRemaining: 0 },
+    headers: { 'retry-after': '900' },
+  });
+
+  expect(await getRejection()).toMatchObject({
+    kind: 'refused',
+    status: 429,
+    code: 'sign_in_locked',
+    retryAfterSeconds: 900,
+    attemptsRemaining: 0,
+  });
+});
+
+it('rejects an aborted request as cancelled', async () => {
+  const controller = new AbortController();
+  app.transport.holdPackets('GET /me');
+  const rejection = getRejection({ signal: controller.signal });
+
+  controller.abort();
+
+  expect(await rejection).toMatchObject({ kind: 'cancelled' });
+});
+
+it.each([
+  [createErrorResponse(403, 'posting_forbidden'), "You can't post here"],
+  [{ status: 502, data: '<html>Bad Gateway</html>' }, 'Server unreachable'],
+  [{ status: 400, data: { code: 'unknown_code' } }, 'Something went wrong. Please try again.'],
+])('describes %j as %j', async (response, text) => {
+  app.server.interceptRequest = () => response;
+
+  expect(getErrorText(await getRejection())).toBe(text);
+});
+
+it('describes a failure without a network as offline', async () => {
+  await app.setOnline(false);
+
+  expect(getErrorText(await getRejection())).toBe(
+    'You’re offline. Check your connection and try again.',
+  );
+});

@@ -1,0 +1,301 @@
+import { advanceClock, type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
+
+const MINUTE_MS = 60_000;
+
+let app: ServicesHarness;
+setUpHarness(harness => (app = harness));
+beforeEach(() => app.signIn());
+
+function enqueueText(text: string) {
+  return app.services.outbox.enqueueText({ groupId: 'family', text });
+}
+
+function getServerTexts() {
+  return app.server.listMessages('family').map(({ text }) => text);
+}
+
+function getStates() {
+  return app.getOutboxEntries().map(({ state }) => state);
+}
+
+function countSendFrames() {
+  return app.transport.sentFrames.filter(({ type }) => type === 'message.send').length;
+}
+
+describe('text', () => {
+  it('shows a message exactly once while it changes from pending to sent', async () => {
+    await app.openConversation();
+    enqueueText('hello');
+    const bubbleCounts = new Set();
+
+    for (let microtaskCount = 0; microtaskCount < 100; microtaskCount++) {
+      bubbleCounts.add(app.getOutboxEntries().length + app.getDisplayedTexts().length);
+      await Promise.resolve();
+    }
+
+    expect(app.getDisplayedTexts()).toEqual(['hello']);
+    expect([...bubbleCounts]).toEqual([1]);
+  });
+
+  it('stores one message when the ack is lost and the server restarts', async () => {
+    app.transport.interceptPacket = ({ label }) => ['message.ack', 'message.new'].includes(label);
+    enqueueText('hello');
+    await advanceClock();
+
+    app.transport.stopHoldingPackets();
+    app.transport.closeSocket(1001);
+    await advanceClock(2000);
+
+    expect(getServerTexts()).toEqual(['hello']);
+    expect(app.getOutboxEntries()).toEqual([]);
+  });
+
+  it('keeps the order of offline messages when the first attempt fails', async () => {
+    await app.setOnline(false);
+    ['flour', 'eggs', 'milk'].forEach(enqueueText);
+    app.transport.holdPackets('message.send');
+    await app.setOnline(true);
+
+    app.transport.stopHoldingPackets();
+    await advanceClock(2000);
+
+    expect(getServerTexts()).toEqual(['flour', 'eggs', 'milk']);
+  });
+
+  it('keeps the queue order across a relaunch when the clock moves back', async () => {
+    await app.setOnline(false);
+    enqueueText('first');
+    jest.setSystemTime(new Date('2027-03-07T12:00:00Z'));
+    enqueueText('second');
+    await app.relaunch();
+
+    await app.setOnline(true);
+
+    expect(getServerTexts()).toEqual(['first', 'second']);
+  });
+
+  it('shows a reply last when the clock is two days slow', async () => {
+    app.server.postMessage('family', 'question');
+    await app.openConversation();
+    jest.setSystemTime(new Date('2027-03-07T12:00:00Z'));
+
+    enqueueText('answer');
+    await advanceClock();
+
+    expect(app.getDisplayedTexts()).toEqual(['question', 'answer']);
+  });
+
+  it('repeats an unanswered send after 2, 4, 8, 16, 32, 60 and 60 seconds', async () => {
+    const startMs = Date.now();
+    const sendTimesSec = [];
+    app.transport.interceptPacket = ({ label }) =>
+      label === 'message.send' && sendTimesSec.push((Date.now() - startMs) / 1000) > 0;
+
+    enqueueText('hello');
+    await advanceClock(182_000);
+
+    expect(sendTimesSec).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
+  });
+
+  it('marks a message failed after exactly 10 minutes', async () => {
+    await app.setOnline(false);
+    enqueueText('hello');
+
+    await advanceClock(10 * MINUTE_MS - 1);
+    expect(getStates()).toEqual(['pending']);
+    await advanceClock(1);
+    expect(getStates()).toEqual(['failed']);
+  });
+
+  it('sends a failed message only when the user retries', async () => {
+    await app.setOnline(false);
+    const clientId = enqueueText('hello');
+    await advanceClock(10 * MINUTE_MS);
+    await app.setOnline(true);
+    expect(getServerTexts()).toEqual([]);
+
+    app.services.outbox.retryEntry(clientId);
+    await advanceClock();
+
+    expect(getServerTexts()).toEqual(['hello']);
+  });
+
+  it('keeps the text and error code of a rejected message', async () => {
+    app.server.joinGroup('family', { postingAllowed: false });
+
+    enqueueText('hello');
+    await advanceClock(MINUTE_MS);
+
+    expect(app.getOutboxEntries()).toMatchObject([
+      { text: 'hello', state: 'rejected', errorCode: 'posting_forbidden' },
+    ]);
+    expect(countSendFrames()).toBe(1);
+  });
+
+  it.each([
+    { status: 429, code: 'rate_limited', retryAfterSeconds: 30, delayMs: 30_000 },
+    { status: 503, code: 'service_unavailable', retryAfterSeconds: undefined, delayMs: 2_000 },
+  ] as const)('retries $delayMs ms after a $status', async ({ delayMs, ...rejection }) => {
+    app.transport.holdPackets('message.send');
+    const clientId = enqueueText('hello');
+    app.transport.stopHoldingPackets();
+
+    app.transport.sendToApp({ type: 'message.rejected', data: { clientId, ...rejection } });
+
+    await advanceClock(delayMs - 1);
+    expect(getServerTexts()).toEqual([]);
+    await advanceClock(1);
+    expect(getServerTexts()).toEqual(['hello']);
+  });
+
+  it('never sends a discarded message', async () => {
+    await app.setOnline(false);
+    app.services.outbox.discardEntry(enqueueText('hello'));
+    await app.relaunch();
+
+    await app.setOnline(true);
+
+    expect(getServerTexts()).toEqual([]);
+  });
+});
+
+describe('attachments', () => {
+  const UPLOADED = { status: 201, body: '{"id":"media-1"}' };
+
+  function enqueueVideo(name = 'video') {
+    const [path, thumbnailPath] = [`outbox/${name}.mp4`, `outbox/${name}.jpg`];
+    [path, thumbnailPath].forEach(filePath => app.platform.files.addFile(filePath));
+    const file = { fileName: 'Beach.mp4', mimeType: 'video/mp4', sizeBytes: 1000 };
+    return app.services.outbox.enqueueAttachment({
+      groupId: 'family',
+      text: name,
+      attachment: { kind: 'video', path, thumbnailPath, ...file },
+    });
+  }
+
+  it('uploads the parts in order, then sends the media id', async () => {
+    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+
+    enqueueVideo();
+    await advanceClock();
+
+    const [{ request, parts }] = app.platform.fileTransfer.uploads;
+    expect(request.url).toBe('https://porch.test/media');
+    expect(parts.map(({ name }) => name)).toEqual(['groupId', 'thumbnail', 'file']);
+    expect(app.server.listMessages('family')).toMatchObject([
+      { kind: 'video', mediaId: 'media-1' },
+    ]);
+  });
+
+  it('offers the files to listeners before deleting them', async () => {
+    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+    const uris = [];
+    app.services.events.attachmentSent.subscribe(async ({ attachment }) =>
+      uris.push(await app.platform.files.getUri(attachment.path)),
+    );
+
+    enqueueVideo();
+    await advanceClock();
+
+    expect(uris).toEqual(['file:///stored/outbox/video.mp4']);
+    expect(app.platform.files.files.size).toBe(0);
+  });
+
+  it('sends later text during an upload', async () => {
+    enqueueVideo();
+
+    enqueueText('later');
+    await advanceClock();
+
+    expect(getServerTexts()).toEqual(['later']);
+  });
+
+  it('keeps a progressing upload, and the one waiting behind it, pending past 10 minutes', async () => {
+    enqueueVideo('first');
+    enqueueVideo('second');
+
+    for (let minute = 1; minute <= 15; minute++) {
+      await advanceClock(MINUTE_MS);
+      app.platform.fileTransfer.uploads[0].request.onProgress(minute / 20);
+    }
+
+    expect(getStates()).toEqual(['pending', 'pending']);
+    expect(app.platform.fileTransfer.uploads).toHaveLength(1);
+    expect(app.services.outbox.progressStore.getState().fraction).toBe(0.75);
+  });
+
+  it('fails an upload that makes no progress', async () => {
+    enqueueVideo();
+
+    await advanceClock(13 * MINUTE_MS);
+
+    expect(getStates()).toEqual(['failed']);
+  });
+
+  it('aborts a discarded upload and deletes its files', async () => {
+    const clientId = enqueueVideo();
+    await advanceClock();
+
+    app.services.outbox.discardEntry(clientId);
+    await advanceClock();
+
+    expect(app.platform.fileTransfer.uploads[0].request.signal.aborted).toBe(true);
+    expect(app.platform.files.files.size).toBe(0);
+  });
+
+  it('sends one message when the app is relaunched an hour after a kill during the upload', async () => {
+    enqueueVideo();
+    await advanceClock();
+    app.kill();
+    await advanceClock(60 * MINUTE_MS);
+    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+
+    await app.launch();
+
+    expect(getServerTexts()).toEqual(['video']);
+  });
+
+  it('does not upload again when the app is killed after the upload', async () => {
+    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+    app.transport.holdPackets('message.send');
+    enqueueVideo();
+    await advanceClock();
+    app.transport.stopHoldingPackets();
+
+    await app.relaunch();
+
+    expect(getServerTexts()).toEqual(['video']);
+    expect(app.platform.fileTransfer.uploads).toHaveLength(1);
+  });
+
+  it('retries after a 502 with an HTML body', async () => {
+    const responses = [{ status: 502, body: '<html>Bad Gateway</html>' }, UPLOADED];
+    app.platform.fileTransfer.respondToUpload = () => responses.shift();
+
+    enqueueVideo();
+    await advanceClock(2000);
+
+    expect(getServerTexts()).toEqual(['video']);
+  });
+
+  it.each([
+    { status: 422, body: '{"code":"media_too_long"}', errorCode: 'media_too_long' },
+    { status: 413, body: '<html>Too large</html>', errorCode: 'media_too_large' },
+  ])('rejects a $status as $errorCode', async ({ status, body, errorCode }) => {
+    app.platform.fileTransfer.respondToUpload = () => ({ status, body });
+
+    enqueueVideo();
+    await advanceClock();
+
+    expect(app.getOutboxEntries()).toMatchObject([{ state: 'rejected', errorCode }]);
+  });
+
+  it('deletes outbox files without an entry at launch', async () => {
+    app.platform.files.addFile('outbox/orphan.jpg');
+    enqueueVideo();
+
+    await app.relaunch();
+
+    expect([...app.platform.files.files.keys()]).toEqual(['outbox/video.mp4', 'outbox/video.jpg']);
+  });
+});

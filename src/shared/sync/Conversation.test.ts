@@ -1,0 +1,164 @@
+import { OTHER_USER_ID } from '@test-utils/FakeChatServer';
+import { advanceClock, type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
+
+let app: ServicesHarness;
+setUpHarness(harness => (app = harness));
+
+async function openWithHistory(messageCount: number) {
+  app.server.postNumberedMessages('family', messageCount);
+  await app.signIn();
+  return app.openConversation();
+}
+
+function getDisplayedRange() {
+  const texts = app.getDisplayedTexts();
+  return { first: texts[0], last: texts.at(-1), count: texts.length };
+}
+
+it('is ready and empty in a group without messages', async () => {
+  const conversation = await openWithHistory(0);
+
+  expect(conversation.store.getState()).toMatchObject({ status: 'ready', hasOlder: false });
+});
+
+it('opens offline on the newest cached page only', async () => {
+  await app.signIn();
+  app.server.postNumberedMessages('family', 200);
+  await advanceClock();
+  await app.setOnline(false);
+  await app.relaunch();
+
+  await app.openConversation();
+
+  expect(getDisplayedRange()).toEqual({ first: '151', last: '200', count: 50 });
+});
+
+it('recovers from a failed first page on reconnect', async () => {
+  const responses = app.transport.holdPackets('GET /groups/family/messages');
+  const conversation = await openWithHistory(3);
+  responses.forEach(response => response.fail());
+  await app.setOnline(false);
+  expect(conversation.store.getState().status).toBe('error');
+  app.transport.stopHoldingPackets();
+
+  await app.setOnline(true);
+
+  expect(app.getDisplayedTexts()).toEqual(['1', '2', '3']);
+});
+
+it('loads older pages until the first message', async () => {
+  const conversation = await openWithHistory(120);
+
+  await conversation.loadOlder();
+  await conversation.loadOlder();
+
+  expect(getDisplayedRange()).toEqual({ first: '1', last: '120', count: 120 });
+  expect(conversation.store.getState().hasOlder).toBe(false);
+});
+
+it('keeps its messages and reports the error when an older page fails', async () => {
+  const conversation = await openWithHistory(120);
+  await app.setOnline(false);
+
+  await conversation.loadOlder();
+
+  expect(conversation.store.getState()).toMatchObject({ status: 'ready', hasPageError: true });
+});
+
+it('applies a deletion that overtook a history page', async () => {
+  const conversation = await openWithHistory(60);
+  const responses = app.transport.holdPackets('GET /groups/family/messages');
+  void conversation.loadOlder();
+  await advanceClock();
+  app.server.deleteMessage('family-message-1');
+  await advanceClock();
+
+  responses[0].deliver();
+  await advanceClock();
+
+  expect(app.getDisplayedTexts().slice(0, 2)).toEqual([null, '2']);
+});
+
+it('replaces no message object when a new message arrives', async () => {
+  const conversation = await openWithHistory(50);
+  const previousMessages = conversation.store.getState().messages;
+
+  app.server.postMessage('family', 'new');
+  await advanceClock();
+
+  const { messages } = conversation.store.getState();
+  const newObjects = messages.filter(message => !previousMessages.includes(message));
+  expect(newObjects.map(({ text }) => text)).toEqual(['new']);
+});
+
+it('shows the new name of a renamed sender', async () => {
+  const conversation = await openWithHistory(1);
+  app.services.sync.members.watchGroup('family');
+  await advanceClock();
+
+  app.server.displayNames[OTHER_USER_ID] = 'Uncle Omar';
+  app.transport.sendToApp({ type: 'user.changed', data: { userId: OTHER_USER_ID } });
+  await advanceClock();
+
+  expect(conversation.store.getState().messages[0].senderName).toBe('Uncle Omar');
+});
+
+describe('loadAround', () => {
+  it('extends the window to a nearby message', async () => {
+    const conversation = await openWithHistory(300);
+
+    await conversation.loadAround(180);
+
+    expect(getDisplayedRange()).toEqual({ first: '151', last: '300', count: 150 });
+  });
+
+  it('detaches the window around a distant message', async () => {
+    const conversation = await openWithHistory(1000);
+
+    await conversation.loadAround(100);
+
+    expect(getDisplayedRange()).toEqual({ first: '75', last: '124', count: 50 });
+    expect(conversation.store.getState().hasNewer).toBe(true);
+  });
+
+  it('resolves to false and keeps the window when the message is not cached offline', async () => {
+    const conversation = await openWithHistory(1000);
+    await app.setOnline(false);
+
+    const isLoaded = await conversation.loadAround(100);
+
+    expect(isLoaded).toBe(false);
+    expect(getDisplayedRange()).toEqual({ first: '951', last: '1000', count: 50 });
+  });
+
+  it('applies edits to a detached window, but appends no new message', async () => {
+    const conversation = await openWithHistory(1000);
+    await conversation.loadAround(100);
+
+    app.server.editMessage('family-message-124', 'edited');
+    app.server.postMessage('family', 'new');
+    await advanceClock();
+
+    expect(getDisplayedRange()).toEqual({ first: '75', last: 'edited', count: 50 });
+  });
+
+  it('follows new messages again after loading every newer page', async () => {
+    const conversation = await openWithHistory(400);
+    await conversation.loadAround(100);
+    while (conversation.store.getState().hasNewer) await conversation.loadNewer();
+
+    app.server.postMessage('family', 'new');
+    await advanceClock();
+
+    expect(getDisplayedRange()).toEqual({ first: '75', last: 'new', count: 327 });
+  });
+
+  it('returns to the newest page', async () => {
+    const conversation = await openWithHistory(1000);
+    await conversation.loadAround(100);
+
+    await conversation.loadLatest();
+
+    expect(getDisplayedRange()).toEqual({ first: '951', last: '1000', count: 50 });
+  });
+});
