@@ -3,7 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { AppConfig } from '@config/appConfig';
 import type { Platform } from '@platform';
 import { createApiClient, type User } from '@shared/api';
-import { RetryingTask } from '@shared/async';
+import { logError, RetryingTask } from '@shared/async';
 import { Outbox } from '@shared/outbox';
 import { ConnectionStatus, RealtimeClient, type Socket, TypingTracker } from '@shared/realtime';
 import { AppEvents, type Services } from '@shared/services';
@@ -69,7 +69,7 @@ export function createServices(
     });
     userRefresh = refresh;
     // Sync starts last, since the messages that it reads update drafts and outbox entries.
-    await Promise.all([drafts.start(), outbox.start()]);
+    await Promise.all([drafts.start().catch(logError), outbox.start().catch(logError)]);
     if (userRefresh === refresh) await sync.start();
     if (userRefresh !== refresh) return;
     connection.setFailing('socket', true);
@@ -110,6 +110,7 @@ export function createServices(
       if (isOnline) signOutQueue.flush();
     }),
     platform.lifecycle.subscribe(isForeground => {
+      connection.setForeground(isForeground);
       if (isForeground) realtime.checkConnection();
       else sync.flushReadMarkers();
     }),

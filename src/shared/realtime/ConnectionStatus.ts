@@ -14,10 +14,17 @@ export class ConnectionStatus {
 
   private readonly failingSources = new Set<string>();
   private readonly displayTimer = new Timer();
+  private isForeground = true;
   private currentProblem: ConnectionProblem | null = null;
 
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
+    this.updateProblem();
+  }
+
+  /** The delay restarts on a return to the app, which reconnects at once. */
+  setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
     this.updateProblem();
   }
 
@@ -34,7 +41,7 @@ export class ConnectionStatus {
   }
 
   private updateProblem(): void {
-    const serverProblem = this.failingSources.size > 0 ? 'unreachable' : null;
+    const serverProblem = this.isForeground && this.failingSources.size > 0 ? 'unreachable' : null;
     const problem = this.isOnline ? serverProblem : 'offline';
     if (problem === this.currentProblem) return;
     this.currentProblem = problem;

@@ -65,6 +65,16 @@ describe('connection problem', () => {
     expect(problems).toEqual([]);
   });
 
+  it('is null on a return to the app after the socket was lost in the background', async () => {
+    app.platform.lifecycle.setForeground(false);
+    app.transport.setReachable(false);
+    await advanceClock(60_000);
+
+    app.platform.lifecycle.setForeground(true);
+
+    expect(app.services.connection.store.getState().problem).toBeNull();
+  });
+
   it('is offline until the network returns', async () => {
     const problems = recordProblems();
 

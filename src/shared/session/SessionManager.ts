@@ -180,11 +180,12 @@ export class SessionManager {
     const { platform, signOutQueue } = this.dependencies;
     const earlierSignOuts = await signOutQueue.readPending().catch(() => []);
     await Promise.all([
-      platform.tokenStore.eraseToken(),
-      platform.cache.eraseAll(),
+      platform.tokenStore.eraseToken().catch(logError),
       platform.files.eraseAll().catch(logError),
       platform.notifications.cancelAllNotifications().catch(logError),
     ]);
+    // The session record goes last: while it remains, the next launch repeats this erase.
+    await platform.cache.eraseAll();
     await signOutQueue.enqueueAll([...earlierSignOuts, ...newSignOuts]);
   }
 }

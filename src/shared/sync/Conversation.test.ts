@@ -131,6 +131,21 @@ describe('loadAround', () => {
     expect(getDisplayedRange()).toEqual({ first: '951', last: '1000', count: 50 });
   });
 
+  it('reaches its target when the group list refreshes while the chat is opening', async () => {
+    app.server.postNumberedMessages('family', 1000);
+    await app.signIn();
+    const conversation = app.services.sync.getConversation('family');
+    const responses = app.transport.holdPackets('GET /groups/family/messages');
+    conversation.open();
+    const isLoaded = conversation.loadAround(100);
+    await advanceClock();
+
+    await app.services.sync.refreshGroups();
+    responses[0].deliver();
+
+    expect(await isLoaded).toBe(true);
+  });
+
   it('applies edits to a detached window, but appends no new message', async () => {
     const conversation = await openWithHistory(1000);
     await conversation.loadAround(100);

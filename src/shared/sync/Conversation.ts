@@ -98,6 +98,8 @@ export class Conversation {
 
   /** Resolves to whether the window contains `sequence` afterwards. */
   readonly loadAround = async (sequence: number): Promise<boolean> => {
+    // The cached newest page remains on screen if the target cannot be loaded.
+    if (!this.window) await this.replaceWindow(Infinity);
     const { window } = this;
     const isNearby =
       window &&
@@ -132,15 +134,15 @@ export class Conversation {
   }
 
   private async replaceWindow(beforeSequence: number): Promise<boolean> {
-    const generation = this.startGeneration();
+    let generation = this.startGeneration();
     try {
       await this.getReplica().readOlder(beforeSequence, page => {
-        // Pages of the previous window that were requested during this read are voided too.
         if (generation !== this.generation) return;
-        this.startGeneration();
+        // Pages of the previous window that were requested during this read are voided too.
+        generation = this.startGeneration();
         this.setWindow(page);
       });
-      return this.generation === generation + 1;
+      return generation === this.generation;
     } catch {
       if (generation === this.generation) this.setPageError();
       return false;

@@ -110,9 +110,7 @@ export class SyncEngine {
   applyMessage(message: Message): void {
     const replica = this.replicas.get(message.groupId);
     if (!replica) return void this.refreshGroups();
-    replica.applyMessage(message).catch((error: unknown) => {
-      if (!(error instanceof ApiError)) logError(error);
-    });
+    replica.applyMessage(message).catch(logError);
   }
 
   /** Takes effect locally at once, and reaches the server when it can. */
