@@ -13,14 +13,17 @@ WITH vocabulary AS MATERIALIZED (
         generate_series(0, 40000) AS rank
 )
 INSERT INTO messages (id, group_id, sender_id, client_id, sequence, revision, kind, text, view_once, created_at)
-SELECT gen_random_uuid(), groups.id, groups.created_by, gen_random_uuid(), sequence, sequence, 'text',
+SELECT gen_random_uuid(), group_id, created_by, gen_random_uuid(), sequence, sequence, 'text',
     (
-        SELECT string_agg(words ->> word_index, ' ')
+        SELECT string_agg((SELECT words FROM vocabulary) ->> word_index, ' ')
         FROM (SELECT floor(power(40000, random()))::integer FROM generate_series(sequence, sequence + 7)) AS draws (word_index)
     ),
     false, timestamptz '2017-01-01Z' + sequence * interval '20 minutes'
-FROM vocabulary, groups, generate_series(1, 1000000 / (SELECT count(*) FROM groups)) AS sequence
-ORDER BY sequence;
+FROM (
+    SELECT groups.id AS group_id, groups.created_by, sequence
+    FROM groups, generate_series(1, 1000000 / (SELECT count(*) FROM groups)) AS sequence
+    ORDER BY sequence
+) AS positions;
 
 UPDATE groups SET revision = (SELECT max(revision) FROM messages WHERE group_id = groups.id);
 ANALYZE;

@@ -37,8 +37,10 @@ WHERE media.id = @id AND media.group_id = @group_id AND media.uploader_id = @upl
 UPDATE messages SET media_id = @media_id WHERE id = @id;
 
 -- name: PrepareViewOnceMessage :exec
-WITH without_thumbnail AS (
-    UPDATE media SET has_thumbnail = false FROM messages
+WITH restricted AS (
+    UPDATE media
+    SET has_thumbnail = false, expires_at = least(media.expires_at, messages.created_at + interval '336 hours')
+    FROM messages
     WHERE messages.id = @message_id AND media.id = messages.media_id
 )
 INSERT INTO view_once_recipients (message_id, user_id)
