@@ -4,15 +4,11 @@ import express, { Router } from 'express';
 import type { Schemas } from '../../dev/api/DevApi';
 import { Person } from '../../dev/api/Person';
 import { startPreviewServer } from '../../dev/preview-server/server';
-import { DevServer, unlimitedRates, type DevServerOptions } from '../../dev/runner/DevServer';
-import { seedFamily, type FamilySessions, type PersonKey } from '../../dev/seed';
+import { DevServer } from '../../dev/runner/DevServer';
+import type { PersonKey } from '../../dev/seed';
 import { testLogins } from '../../dev/testLogins';
-import { createServerStorage, deleteServerStorage } from './serverStorage';
-
-interface SeedTemplate {
-  storage: DevServerOptions;
-  sessions: FamilySessions;
-}
+import { loadSeedTemplate, type SeedTemplate } from './seedTemplate';
+import { createServerOptions, createStorage, deleteStorage } from './serverStorage';
 
 interface OpenAppOptions {
   /** The URL that launches the app. */
@@ -25,6 +21,7 @@ interface OpenAppOptions {
 export interface Fixtures {
   /** Starts the test's server with a copy of the seed. Set it with `test.use`. */
   isSeeded: boolean;
+  seedTemplate: SeedTemplate | undefined;
   /** The real Go server, with a database and a media directory for this test alone. */
   server: DevServer;
   /** Serves the app, and forwards its requests to `server`. */
@@ -41,39 +38,27 @@ export interface Fixtures {
   safeAreaInsets: { top: number; bottom: number };
 }
 
-interface WorkerFixtures {
-  /** Seeds on the first call. */
-  getSeedTemplate: () => Promise<SeedTemplate>;
-}
-
-export const test = base.extend<Fixtures, WorkerFixtures>({
+export const test = base.extend<Fixtures>({
   isSeeded: [false, { option: true }],
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
-  getSeedTemplate: [
-    async ({}, use) => {
-      let storage: DevServerOptions | undefined;
-      let template: SeedTemplate | undefined;
-      await use(async () => {
-        storage ??= await createServerStorage();
-        return (template ??= { storage, sessions: await seedFamily(storage) });
-      });
-      if (storage) await deleteServerStorage(storage);
+  seedTemplate: [
+    async ({ isSeeded }, use) => {
+      await use(isSeeded ? await loadSeedTemplate(process.env.E2E_SEED_NAME ?? '') : undefined);
     },
-    { scope: 'worker' },
+    { timeout: 300_000 },
   ],
 
   server: [
-    async ({ isSeeded, getSeedTemplate }, use, testInfo) => {
-      const template = isSeeded ? await getSeedTemplate() : undefined;
-      const storage = await createServerStorage(template?.storage);
-      const server = new DevServer({ ...storage, environment: unlimitedRates });
+    async ({ seedTemplate }, use, testInfo) => {
+      const storage = await createStorage(seedTemplate);
+      const server = new DevServer(await createServerOptions(storage));
       try {
         await server.start();
         await use(server);
       } finally {
         await server.stop();
-        await deleteServerStorage(storage);
+        await deleteStorage(storage);
       }
       if (testInfo.errors.length > 0) await testInfo.attach('server.log', { body: server.output });
     },
@@ -87,9 +72,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     preview.stop();
   },
 
-  admin: async ({ server, isSeeded, getSeedTemplate }, use) => {
+  admin: async ({ server, seedTemplate }, use) => {
     const { displayName, contact } = testLogins.admin;
-    if (isSeeded) return use(new Person(server, (await getSeedTemplate()).sessions.elena));
+    if (seedTemplate) return use(new Person(server, seedTemplate.sessions.elena));
     const invitationCode = await server.inviteAsOperator(displayName, contact, 'admin');
     await use(await Person.signIn(server, contact, { invitationCode }));
   },
@@ -109,9 +94,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     });
   },
 
-  family: async ({ server, isSeeded, getSeedTemplate }, use) => {
-    if (!isSeeded) throw new Error('The family fixture needs test.use({ isSeeded: true })');
-    const entries = Object.entries((await getSeedTemplate()).sessions);
+  family: async ({ server, seedTemplate }, use) => {
+    if (!seedTemplate) throw new Error('The family fixture needs test.use({ isSeeded: true })');
+    const entries = Object.entries(seedTemplate.sessions);
     const people = entries.map(([key, session]) => [key, new Person(server, session)]);
     await use(Object.fromEntries(people));
   },

@@ -7,6 +7,8 @@ import { buildBundle } from '../../dev/preview-server/metro';
 import { compileStylesheet } from '../../dev/preview-server/stylesheet';
 import { resolveDatabaseUrl } from '../../dev/runner/database';
 import { buildServerBinaries } from '../../dev/runner/go';
+import { deleteSeedTemplate } from './seedTemplate';
+import { createStorageName } from './serverStorage';
 
 const builders = { 'app.js': buildBundle, 'app.css': compileStylesheet };
 
@@ -26,6 +28,12 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   process.env.E2E_DATABASE_URL = await resolveDatabaseUrl();
   const directory = await mkdtemp(path.join(tmpdir(), 'porchlight-e2e-'));
   process.env.E2E_DIRECTORY = directory;
+  // A template named by SEED_TEMPLATE is kept for later runs.
+  const seedName = process.env.SEED_TEMPLATE ?? createStorageName();
+  process.env.E2E_SEED_NAME = seedName;
   await Promise.all([buildServerBinaries(directory), buildPreview(directory)]);
-  return () => rm(directory, { recursive: true, force: true });
+  return async () => {
+    if (!process.env.SEED_TEMPLATE) await deleteSeedTemplate(seedName);
+    await rm(directory, { recursive: true, force: true });
+  };
 }

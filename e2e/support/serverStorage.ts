@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { cp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import {
@@ -8,26 +9,40 @@ import {
   getDatabaseName,
   replaceDatabaseName,
 } from '../../dev/runner/database';
-import type { DevServerOptions } from '../../dev/runner/DevServer';
+import { unlimitedRates, type DevServerOptions } from '../../dev/runner/DevServer';
 import { findFreePort } from '../../dev/runner/ports';
 
-/** Allocates a database, a media directory and a port: empty, or with the data of `template`. */
-export async function createServerStorage(template?: DevServerOptions): Promise<DevServerOptions> {
-  const { E2E_DIRECTORY = '', E2E_DATABASE_URL = '' } = process.env;
-  const name = `porchlight_e2e_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(E2E_DATABASE_URL, name);
-  const mediaDirectory = path.join(E2E_DIRECTORY, name);
-  await createDatabaseIfMissing(databaseUrl, template && getDatabaseName(template.databaseUrl));
-  if (template) await cp(template.mediaDirectory, mediaDirectory, { recursive: true });
+export type ServerStorage = Pick<DevServerOptions, 'databaseUrl' | 'mediaDirectory'>;
+
+export function createStorageName(): string {
+  return randomBytes(6).toString('hex');
+}
+
+/** The prefix keeps every `name` apart from the dev database. */
+export function locateStorage(name: string): ServerStorage {
+  const prefixedName = `porchlight_e2e_${name}`;
   return {
-    binaryDirectory: E2E_DIRECTORY,
-    databaseUrl,
-    mediaDirectory,
-    port: await findFreePort(),
+    databaseUrl: replaceDatabaseName(process.env.E2E_DATABASE_URL ?? '', prefixedName),
+    mediaDirectory: path.join(tmpdir(), `${prefixedName}_media`),
   };
 }
 
-export async function deleteServerStorage(options: DevServerOptions): Promise<void> {
-  await dropDatabase(options.databaseUrl);
-  await rm(options.mediaDirectory, { recursive: true, force: true });
+/** Creates a database and a media directory: empty, or with the data of `template`. */
+export async function createStorage(template?: ServerStorage): Promise<ServerStorage> {
+  const storage = locateStorage(createStorageName());
+  const templateName = template && getDatabaseName(template.databaseUrl);
+  await createDatabaseIfMissing(storage.databaseUrl, templateName);
+  if (template) await cp(template.mediaDirectory, storage.mediaDirectory, { recursive: true });
+  return storage;
+}
+
+export async function deleteStorage(storage: ServerStorage): Promise<void> {
+  await dropDatabase(storage.databaseUrl);
+  await rm(storage.mediaDirectory, { recursive: true, force: true });
+}
+
+/** Completes `storage` with the run's binaries and a free port. */
+export async function createServerOptions(storage: ServerStorage): Promise<DevServerOptions> {
+  const binaryDirectory = process.env.E2E_DIRECTORY ?? '';
+  return { ...storage, binaryDirectory, port: await findFreePort(), environment: unlimitedRates };
 }

@@ -1,0 +1,63 @@
+import type { FrameLocator, Page } from '@playwright/test';
+
+import { expect, test } from './support';
+
+test.use({ isSeeded: true });
+
+async function openSundayFamily(app: Page | FrameLocator) {
+  await app.getByRole('button', { name: /^Sunday Family/ }).click();
+}
+
+async function sendText(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+test('two tabs of one browser chat as two people', async ({ context, previewUrl }) => {
+  const [adminTab, memberTab] = [await context.newPage(), await context.newPage()];
+  await adminTab.goto(`${previewUrl}/?login=admin`);
+  await memberTab.goto(`${previewUrl}/?login=member`);
+  await openSundayFamily(adminTab);
+  await openSundayFamily(memberTab);
+
+  await sendText(memberTab, 'Shall I bring dessert?');
+
+  await expect(adminTab.getByRole('article').filter({ hasText: 'bring dessert' })).toContainText(
+    'Rosa',
+  );
+});
+
+test('a reload keeps the session of a test login', async ({ page, previewUrl, family }) => {
+  await page.goto(`${previewUrl}/?login=member`);
+  await openSundayFamily(page);
+
+  await page.reload();
+
+  await openSundayFamily(page);
+  const { data } = await family.rosa.http.get('/devices');
+  expect(data.devices).toHaveLength(2);
+});
+
+test.describe('on a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+
+  test('the panel signs in an app of phone width', async ({ page, previewUrl }) => {
+    await page.goto(previewUrl);
+
+    await page.getByRole('button', { name: 'Sign in as Rosa' }).click();
+
+    const app = page.getByTitle('Porchlight').contentFrame();
+    await openSundayFamily(app);
+    expect(await app.locator('body').evaluate(() => window.innerWidth)).toBe(390);
+  });
+
+  test('the panel shows a requested sign-in code', async ({ page, previewUrl, server }) => {
+    await page.goto(previewUrl);
+
+    await server.http.post('/auth/code', { contact: 'theo@example.com' });
+
+    await expect(page.getByRole('region', { name: 'Inbox' }).getByRole('button')).toHaveText(
+      await server.readSignInCode('theo@example.com'),
+    );
+  });
+});
