@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"porchlight/server/api"
+	"porchlight/server/internal/optional"
 	"porchlight/server/internal/store"
 )
 
@@ -12,10 +13,7 @@ const defaultPageSize = 50
 
 // List returns a page of the log, newest first.
 func List(ctx context.Context, queries *store.Queries, parameters api.ListAuditEntriesParams) (api.AuditPage, error) {
-	pageSize := defaultPageSize
-	if parameters.Limit != nil {
-		pageSize = *parameters.Limit
-	}
+	pageSize := optional.GetOrDefault(parameters.Limit, defaultPageSize)
 	rows, err := queries.ListAuditEntries(ctx, parameters.BeforeID, int64(pageSize)+1)
 	if err != nil {
 		return api.AuditPage{}, fmt.Errorf("list audit entries: %w", err)

@@ -44,7 +44,7 @@ func (s *Service) List(ctx context.Context, userID *uuid.UUID) ([]api.Device, er
 func (s *Service) SignOut(ctx context.Context, caller session.Caller, deviceID uuid.UUID) error {
 	return s.endSession(ctx, deviceID, func(_ *store.Queries, device store.Device) error {
 		if device.UserID != caller.UserID {
-			return newNotFoundError(deviceID)
+			return apperror.NewNotFound("device", deviceID)
 		}
 		return nil
 	})
@@ -110,11 +110,8 @@ func (s *Service) commitChange(ctx context.Context, deviceID uuid.UUID, change d
 	var userID uuid.UUID
 	err := database.RunTransaction(ctx, s.Pool, func(queries *store.Queries) error {
 		device, err := queries.LockDevice(ctx, deviceID)
-		if database.IsNoRows(err) {
-			return newNotFoundError(deviceID)
-		}
 		if err != nil {
-			return fmt.Errorf("lock device %s: %w", deviceID, err)
+			return apperror.WrapLookup(err, "device", deviceID)
 		}
 		userID = device.UserID
 		return change(queries, device)
@@ -127,10 +124,6 @@ func (s *Service) recordAction(
 ) error {
 	entry := audit.Entry{Action: action, ActorID: &caller.UserID, SubjectID: &device.UserID, Detail: device.Label}
 	return audit.Record(ctx, queries, s.Clock.Now(), entry)
-}
-
-func newNotFoundError(deviceID uuid.UUID) error {
-	return apperror.New(api.ErrorCodeNotFound, "device %s does not exist", deviceID)
 }
 
 func toAPI(device store.Device, userName string) api.Device {

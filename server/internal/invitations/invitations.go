@@ -14,7 +14,6 @@ import (
 	"porchlight/server/internal/audit"
 	"porchlight/server/internal/clock"
 	"porchlight/server/internal/contact"
-	"porchlight/server/internal/database"
 	"porchlight/server/internal/realtime"
 	"porchlight/server/internal/session"
 	"porchlight/server/internal/store"
@@ -81,11 +80,11 @@ func (s *Service) changeUnredeemed(
 ) error {
 	err := s.Users.RunAccessChange(ctx, &caller.UserID, func(queries *store.Queries) error {
 		row, err := queries.GetInvitation(ctx, invitationID)
-		if database.IsNoRows(err) || api.InvitationStatus(row.Invitation.Status) == api.InvitationStatusRedeemed {
-			return apperror.New(api.ErrorCodeNotFound, "invitation %s does not exist or is redeemed", invitationID)
-		}
 		if err != nil {
-			return fmt.Errorf("read invitation %s: %w", invitationID, err)
+			return apperror.WrapLookup(err, "invitation", invitationID)
+		}
+		if api.InvitationStatus(row.Invitation.Status) == api.InvitationStatusRedeemed {
+			return apperror.NewNotFound("unredeemed invitation", invitationID)
 		}
 		return change(queries, row)
 	})

@@ -39,11 +39,8 @@ func (s *Service) UpdateAccess(
 	var revokedDeviceIDs []uuid.UUID
 	err := s.RunAccessChange(ctx, &caller.UserID, func(queries *store.Queries) error {
 		previous, err := queries.GetUser(ctx, userID)
-		if database.IsNoRows(err) {
-			return apperror.New(api.ErrorCodeNotFound, "user %s does not exist", userID)
-		}
 		if err != nil {
-			return fmt.Errorf("read user %s: %w", userID, err)
+			return apperror.WrapLookup(err, "user", userID)
 		}
 		if user, err = applyAccessUpdate(ctx, queries, previous, update); err != nil {
 			return err

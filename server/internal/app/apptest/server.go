@@ -37,8 +37,9 @@ type Server struct {
 	Clock  *clocktest.Adjustable
 	Inbox  *inboxtest.Inbox
 
-	t    testing.TB
-	logs *logBuffer
+	t             testing.TB
+	logs          *logBuffer
+	startJobQueue sync.Once
 }
 
 // Option changes the dependencies before the server is wired.

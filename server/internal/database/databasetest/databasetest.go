@@ -1,10 +1,11 @@
-// Package databasetest gives each test a real PostgreSQL database, and drops it afterwards.
+// Package databasetest gives each test a real PostgreSQL database, and drops all that it creates.
 package databasetest
 
 import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
 	"fmt"
 	"log"
 	"net/url"
@@ -42,46 +43,116 @@ var createTemplate = sync.OnceValue(func() error {
 	return database.Migrate(ctx, pool)
 })
 
-// Run runs a package's tests and drops their template database. Call it from TestMain.
+// reusable holds the emptied databases of finished tests. Reuse saves a DROP DATABASE per test,
+// each of which waits for a checkpoint.
+var reusable struct {
+	sync.Mutex
+
+	names []string
+}
+
+// Run runs a package's tests and drops their remaining databases. Call it from TestMain.
 func Run(m *testing.M) {
 	templateName = generateName()
 	m.Run()
-	if err := dropDatabase(templateName); err != nil {
-		log.Printf("drop template database: %v", err)
+	var drops sync.WaitGroup
+	for _, name := range append(reusable.names, templateName) {
+		drops.Go(func() {
+			if err := dropDatabase(name); err != nil {
+				log.Printf("drop database %s: %v", name, err)
+			}
+		})
 	}
+	drops.Wait()
 }
 
-// NewPool returns a pool on a new, migrated database.
+// NewPool returns a pool on a migrated database without rows, which no other running test uses. A
+// test that changes the schema or settings, or writes very many rows, uses NewURL instead.
 func NewPool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	pool, err := database.Open(t.Context(), NewURL(t))
-	require.NoError(t, err)
-	t.Cleanup(pool.Close)
-	return pool
+	if _, isBenchmark := t.(*testing.B); isBenchmark {
+		return openPool(t, NewURL(t))
+	}
+	name := takeReusableName()
+	if name == "" {
+		name = createDatabase(t, requireTemplate(t))
+	}
+	t.Cleanup(func() {
+		if err := deleteRows(name); err != nil {
+			require.NoError(t, errors.Join(err, dropDatabase(name)))
+		}
+		reusable.Lock()
+		defer reusable.Unlock()
+		reusable.names = append(reusable.names, name)
+	})
+	return openPool(t, requireURL(t, name))
 }
 
 // NewURL returns the URL of a new, migrated database.
 func NewURL(t testing.TB) string {
 	t.Helper()
-	require.NotEmpty(t, templateName, "TestMain must call databasetest.Run")
-	require.NoError(t, createTemplate(), "the tests need PostgreSQL at DATABASE_URL")
-	return createDatabase(t, templateName)
+	return createDisposableDatabase(t, requireTemplate(t))
 }
 
 // NewEmptyURL returns the URL of a new database without tables.
 func NewEmptyURL(t testing.TB) string {
 	t.Helper()
-	return createDatabase(t, "template0")
+	return createDisposableDatabase(t, "template0")
+}
+
+func takeReusableName() string {
+	reusable.Lock()
+	defer reusable.Unlock()
+	if len(reusable.names) == 0 {
+		return ""
+	}
+	name := reusable.names[0]
+	reusable.names = reusable.names[1:]
+	return name
+}
+
+func openPool(t testing.TB, databaseURL string) *pgxpool.Pool {
+	t.Helper()
+	pool, err := database.Open(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
+	return pool
+}
+
+func requireTemplate(t testing.TB) string {
+	t.Helper()
+	require.NotEmpty(t, templateName, "TestMain must call databasetest.Run")
+	require.NoError(t, createTemplate(), "the tests need PostgreSQL at DATABASE_URL")
+	return templateName
+}
+
+func requireURL(t testing.TB, name string) string {
+	t.Helper()
+	databaseURL, err := buildURL(name)
+	require.NoError(t, err)
+	return databaseURL
 }
 
 func createDatabase(t testing.TB, template string) string {
 	t.Helper()
 	name := generateName()
 	require.NoError(t, executeOnServer("CREATE DATABASE "+name+" TEMPLATE "+template))
+	return name
+}
+
+func createDisposableDatabase(t testing.TB, template string) string {
+	t.Helper()
+	name := createDatabase(t, template)
 	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
-	databaseURL, err := buildURL(name)
-	require.NoError(t, err)
-	return databaseURL
+	return requireURL(t, name)
+}
+
+// deleteRows empties all tables in one statement, so that foreign keys are checked only at its end.
+func deleteRows(name string) error {
+	return execute(name, `DO $$ BEGIN EXECUTE (
+		SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM public.%1$I)', tablename), ', ') || ' SELECT'
+		FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration')
+	); END $$`)
 }
 
 func dropDatabase(name string) error {
@@ -100,13 +171,15 @@ func buildURL(name string) (string, error) {
 	return serverURL.String(), nil
 }
 
-func executeOnServer(statement string) error {
+func executeOnServer(statement string) error { return execute("postgres", statement) }
+
+func execute(name, statement string) error {
 	ctx := context.Background()
-	maintenanceURL, err := buildURL("postgres")
+	databaseURL, err := buildURL(name)
 	if err != nil {
 		return err
 	}
-	connection, err := pgx.Connect(ctx, maintenanceURL)
+	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
 		return err
 	}

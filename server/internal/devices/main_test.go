@@ -1,0 +1,9 @@
+package devices_test
+
+import (
+	"testing"
+
+	"porchlight/server/internal/database/databasetest"
+)
+
+func TestMain(m *testing.M) { databasetest.Run(m) }
