@@ -129,9 +129,19 @@ type Environment map[string]string
 // ParseEnvironment converts the result of os.Environ.
 func ParseEnvironment(entries []string) Environment { return env.ToMap(entries) }
 
+// integerVariableByField names the variable in a parse error, which only reports the field.
+var integerVariableByField = map[string]string{
+	"AuthRequestsPerMinute": "AUTH_REQUESTS_PER_MINUTE",
+	"MessagesPerMinute":     "MESSAGES_PER_MINUTE",
+	"Port":                  "SMTP_PORT",
+}
+
 // Load reads one of this package's configuration types from environment and validates it.
 func Load[T interface{ Validate() error }](environment Environment) (T, error) {
 	configuration, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		err = fmt.Errorf("%s must be an integer: %w", integerVariableByField[parseError.Name], parseError.Err)
+	}
 	if err == nil {
 		err = configuration.Validate()
 	}

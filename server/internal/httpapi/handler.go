@@ -27,8 +27,6 @@ import (
 
 // Handler implements api.StrictServerInterface.
 type Handler struct {
-	api.StrictServerInterface
-
 	Config        config.Server
 	Clock         clock.Clock
 	Logger        *slog.Logger

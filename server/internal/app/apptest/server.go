@@ -48,8 +48,14 @@ type Option func(*app.Dependencies)
 // StartServer starts a server and stops it at the end of the test.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	return StartServerOnPool(t, databasetest.NewPool(t), options...)
+}
+
+// StartServerOnPool is StartServer on the migrated database of pool.
+func StartServerOnPool(t testing.TB, pool *pgxpool.Pool, options ...Option) *Server {
+	t.Helper()
 	server := &Server{
-		Pool:  databasetest.NewPool(t),
+		Pool:  pool,
 		Clock: clocktest.NewFixed(StartTime),
 		Inbox: &inboxtest.Inbox{},
 		t:     t,

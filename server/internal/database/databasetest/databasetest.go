@@ -67,11 +67,11 @@ func Run(m *testing.M) {
 }
 
 // NewPool returns a pool on a migrated database without rows, which no other running test uses. A
-// test that changes the schema or settings, or writes very many rows, uses NewURL instead.
+// test that changes the schema or settings, or writes very many rows, uses NewDisposablePool instead.
 func NewPool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
 	if _, isBenchmark := t.(*testing.B); isBenchmark {
-		return openPool(t, NewURL(t))
+		return NewDisposablePool(t)
 	}
 	name := takeReusableName()
 	if name == "" {
@@ -86,6 +86,19 @@ func NewPool(t testing.TB) *pgxpool.Pool {
 		reusable.names = append(reusable.names, name)
 	})
 	return openPool(t, requireURL(t, name))
+}
+
+// NewDisposablePool returns a pool on a new, migrated database that is dropped after the test.
+func NewDisposablePool(t testing.TB) *pgxpool.Pool {
+	t.Helper()
+	return openPool(t, NewURL(t))
+}
+
+// RefuseConnections simulates an outage of the database of a disposable pool.
+func RefuseConnections(t testing.TB, pool *pgxpool.Pool) {
+	t.Helper()
+	require.NoError(t, executeOnServer("ALTER DATABASE "+pool.Config().ConnConfig.Database+" ALLOW_CONNECTIONS false"))
+	pool.Reset()
 }
 
 // NewURL returns the URL of a new, migrated database.

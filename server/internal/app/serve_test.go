@@ -1,0 +1,113 @@
+package app_test
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"porchlight/server/internal/app"
+	"porchlight/server/internal/app/apptest"
+	"porchlight/server/internal/clock/clocktest"
+	"porchlight/server/internal/config"
+	"porchlight/server/internal/database/databasetest"
+	"porchlight/server/internal/inboxtest"
+)
+
+// startServing runs app.Serve with handler and returns its address, a function that stops it, and
+// its result.
+func startServing(t *testing.T, handler http.HandlerFunc) (serverURL string, stop func(), result <-chan error) {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	require.NoError(t, listener.Close())
+	serverConfig, err := config.Load[config.Server](config.Environment{
+		"DATABASE_URL":    databasetest.NewPool(t).Config().ConnString(),
+		"PUBLIC_URL":      "https://chat.example.org",
+		"MEDIA_DIRECTORY": t.TempDir(),
+		"LISTEN_ADDRESS":  listener.Addr().String(),
+	})
+	require.NoError(t, err)
+	dependencies := app.Dependencies{
+		Config: serverConfig, Clock: clocktest.NewRunning(), Logger: slog.New(slog.DiscardHandler), Mail: &inboxtest.Inbox{},
+	}
+	ctx, stop := context.WithCancel(t.Context())
+	listening, serveResult := make(chan struct{}), make(chan error, 1)
+	go func() {
+		serveResult <- app.Serve(ctx, dependencies, func(*app.App) http.Handler {
+			close(listening)
+			return handler
+		})
+	}()
+	select {
+	case <-listening:
+	case err := <-serveResult:
+		require.NoError(t, err)
+	}
+	return "http://" + serverConfig.ListenAddress, stop, serveResult
+}
+
+// getStatus returns 0 when the request fails.
+func getStatus(ctx context.Context, serverURL string, header http.Header) int {
+	request, err := http.NewRequestWithContext(ctx, http.MethodGet, serverURL, nil)
+	if err != nil {
+		return 0
+	}
+	request.Header = header
+	request.Close = true
+	response, err := http.DefaultClient.Do(request)
+	if err != nil {
+		return 0
+	}
+	_ = response.Body.Close()
+	return response.StatusCode
+}
+
+func TestShutdownFinishesTheRequestInProgress(t *testing.T) {
+	t.Parallel()
+	started, release := make(chan struct{}), make(chan struct{})
+	serverURL, stop, result := startServing(t, func(_ http.ResponseWriter, r *http.Request) {
+		if r.URL.Path == "/slow" {
+			close(started)
+			<-release
+		}
+	})
+	status := make(chan int)
+	go func() { status <- getStatus(t.Context(), serverURL+"/slow", http.Header{}) }()
+	<-started
+
+	stop()
+	require.Eventually(t, func() bool { return getStatus(t.Context(), serverURL, http.Header{}) == 0 }, 30*time.Second, time.Millisecond)
+	close(release)
+
+	assert.Equal(t, http.StatusOK, <-status)
+	assert.NoError(t, <-result)
+}
+
+func TestOversizedHeaderIsRefused(t *testing.T) {
+	t.Parallel()
+	serverURL, stop, result := startServing(t, http.NotFound)
+
+	status := getStatus(t.Context(), serverURL, http.Header{"Cookie": {strings.Repeat("a", 24<<10)}})
+
+	assert.Equal(t, http.StatusRequestHeaderFieldsTooLarge, status)
+	stop()
+	assert.NoError(t, <-result)
+}
+
+func TestDatabaseOutageIsNeverAnEndedSession(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServerOnPool(t, databasetest.NewDisposablePool(t))
+	member := server.CreateMember("Ines")
+
+	databasetest.RefuseConnections(t, server.Pool)
+
+	member.Get("/me").RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	member.Get("/healthz").RequireError(http.StatusServiceUnavailable, "service_unavailable")
+}
