@@ -7,7 +7,6 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
-	"sync"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -57,17 +56,11 @@ func Serve(ctx context.Context, dependencies Dependencies, selectHandler func(*A
 	return tasks.Wait()
 }
 
-// serveHTTP returns once ctx has ended and every handler has returned.
+// serveHTTP returns once ctx has ended and the requests in progress have finished or timed out.
 func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
-	// Shutdown does not wait for the handlers of upgraded connections, so each holds a read lock.
-	var runningHandlers sync.RWMutex
 	// ReadTimeout and WriteTimeout would cut slow transfers; httpapi sets deadlines per operation.
 	server := &http.Server{
-		Handler: http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			runningHandlers.RLock()
-			defer runningHandlers.RUnlock()
-			handler.ServeHTTP(w, r)
-		}),
+		Handler:           handler,
 		MaxHeaderBytes:    maxHeaderBytes,
 		ReadHeaderTimeout: readHeaderTimeout,
 		IdleTimeout:       idleTimeout,
@@ -88,7 +81,5 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http
 	if server.Shutdown(shutdownContext) != nil {
 		serveError = errors.Join(serveError, server.Close())
 	}
-	runningHandlers.Lock()
-	defer runningHandlers.Unlock()
 	return serveError
 }

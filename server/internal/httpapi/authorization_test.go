@@ -40,8 +40,9 @@ const newDevice = `"device":{"platform":"ios","label":"iPhone"}`
 
 var authorizationRows = map[string]authorizationRow{
 	"getHealth": {"/healthz", "", allowEveryone(200)},
-	// The socket authenticates with its first frame; see TestSocketRefusesEndedSessions.
-	"openSocket":        {"/socket", "", allowEveryone(426)},
+	// A plain GET is no upgrade. The socket authenticates with its first frame;
+	// see TestSocketRefusesEndedSessions.
+	"openSocket":        {"/socket", "", allowEveryone(400)},
 	"checkInvitation":   {"/invitations/check", `{"code":"{code}","contact":"ines@example.org"}`, allowEveryone(204)},
 	"requestSignInCode": {"/auth/code", `{"contact":"{unique}@example.org"}`, allowEveryone(202)},
 	"verifySignInCode":  {"/auth/verify", `{"contact":"{unique}@example.org","code":"0",` + newDevice + `}`, allowEveryone(422)},

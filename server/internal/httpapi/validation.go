@@ -19,6 +19,9 @@ const maxJSONBodyBytes = 64 << 10
 // validateRequest checks parameters and a JSON body against the contract. A multipart body is
 // streamed, so its handler validates and limits it.
 func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Route) error {
+	if hasTag(route, "socket") && !strings.EqualFold(r.Header.Get("Upgrade"), "websocket") {
+		return apperror.New(api.ErrorCodeInvalidRequest, "header Upgrade must be websocket; a proxy must forward it")
+	}
 	requestBody := route.Operation.RequestBody
 	hasJSONBody := requestBody != nil && requestBody.Value.Content["application/json"] != nil
 	if hasJSONBody {
