@@ -19,5 +19,6 @@ export default defineConfig<Fixtures & SceneFixtures>({
       name: 'small',
       use: { viewport: { width: 360, height: 640 }, safeAreaInsets: { top: 24, bottom: 0 } },
     },
+    { name: 'double-text', use: { isMobile: true, textSizePercent: 200 } },
   ],
 });

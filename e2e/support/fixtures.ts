@@ -36,9 +36,12 @@ export interface Fixtures {
   openApp: (person?: Person, options?: OpenAppOptions) => Promise<Page>;
   /** The system bars of each phone, in dp. */
   safeAreaInsets: { top: number; bottom: number };
+  /** The system font size, in percent. Chromium applies it only with `isMobile`. */
+  textSizePercent: number;
 }
 
 export const test = base.extend<Fixtures>({
+  textSizePercent: [100, { option: true }],
   isSeeded: [false, { option: true }],
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
@@ -101,7 +104,7 @@ export const test = base.extend<Fixtures>({
     await use(Object.fromEntries(people));
   },
 
-  openApp: async ({ browser, previewUrl, safeAreaInsets }, use) => {
+  openApp: async ({ browser, previewUrl, safeAreaInsets, textSizePercent }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     await use(async (person, { prepare, ...parameters } = {}) => {
@@ -113,6 +116,7 @@ export const test = base.extend<Fixtures>({
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
       await prepare?.(page);
       await page.goto(`/?${new URLSearchParams(parameters)}`);
+      await page.addStyleTag({ content: `html { text-size-adjust: ${textSizePercent}% }` });
       await page.waitForFunction(() => 'startSession' in window);
       if (person) await page.evaluate(session => window.startSession(session), person.session);
       return page;

@@ -41,13 +41,9 @@ export const scene = test.extend<SceneFixtures>({
   sceneMode: ['accessibility', { option: true }],
   reducedMotion: 'reduce',
 
-  capture: async ({ sceneMode, viewport }, use, testInfo) => {
+  capture: async ({ sceneMode }, use, testInfo) => {
     const feature = path.parse(testInfo.file).name;
-    const directory = path.join(
-      screenshotDirectory,
-      feature,
-      `${viewport?.width}x${viewport?.height}`,
-    );
+    const directory = path.join(screenshotDirectory, feature, testInfo.project.name);
     await use(async (page, name) => {
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });

@@ -25,6 +25,15 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text, and icons ignore the system font size. */
+textarea {
+  field-sizing: content;
+}
+
+[style*='font-family: Ionicons'] {
+  text-size-adjust: 100%;
+}
+
 .splash {
   display: grid;
   flex: 1;
