@@ -128,7 +128,7 @@ scene('a chat without messages', async ({ admin, createPerson, openApp, capture 
   const group = await admin.createGroup('Cousins', [theo]);
   const [page, theoPage] = [await openApp(admin), await openApp(theo)];
   await openChat(page, group.name);
-  await expect(page.getByText('No messages yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
   await capture(page, 'empty');
 
   await openChat(theoPage, group.name);
