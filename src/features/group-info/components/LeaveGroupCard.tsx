@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorText, type Group } from '@shared/api';
 import { ActionRow, Card, ConfirmSheet, showSuccessToast } from '@shared/components';
+import { useAppNavigation } from '@shared/navigation';
 import { useServices } from '@shared/services';
 
 import { leaveGroup } from '../services/membershipService';
 
 export function LeaveGroupCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation('groupInfo');
+  const navigation = useAppNavigation();
   const { api, sync } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const departure = useMutation({
     mutationFn: () => leaveGroup(api, group.id),
-    onSuccess: async () => {
-      await sync.refreshGroups();
+    onSuccess: () => {
+      navigation.popToTop();
       showSuccessToast(t('leave.done', { group: group.name }));
+      void sync.refreshGroups();
     },
   });
   return (

@@ -1,0 +1,169 @@
+import { expect, Person, test } from './support';
+import {
+  confirmSheet,
+  getButton,
+  getVisibleText,
+  inviteCousins,
+  openAdminPanel,
+  readInvitationCode,
+  scrollUntilVisible,
+  submitInvitation,
+} from './support/admin';
+
+test('an invitation carries the chosen role, expiry and groups', async ({
+  server,
+  admin,
+  openApp,
+}) => {
+  await admin.createGroup('Cousins');
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, 'Invite').click();
+  await page.getByRole('checkbox', { name: 'Cousins' }).click();
+  await page.getByRole('radio', { name: 'Admin' }).click();
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await getButton(page, 'One day less').click();
+  await submitInvitation(page, 'Inês', ' Ines.Prado@Example.org ');
+
+  await expect(getVisibleText(page, 'Expires in 29 days')).toBeVisible();
+  const invitationCode = await readInvitationCode(page);
+  const ines = await Person.signIn(server, 'ines.prado@example.org', { invitationCode });
+  expect(ines.session.user.role).toBe('admin');
+  expect((await ines.http.get('/groups')).data.groups).toMatchObject([{ name: 'Cousins' }]);
+});
+
+test('Copy and Share hand over a message with the link', async ({ admin, openApp }) => {
+  const { invitationUrl } = await admin.createInvitation('Jonas', 'jonas@example.com');
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, /^Jonas/).click();
+  await getButton(page, 'Copy').click();
+  await getButton(page, 'Share').click();
+
+  const copiedText = await page.evaluate(() => window.platform.clipboard.text);
+  expect(copiedText).toContain(invitationUrl);
+  expect(await page.evaluate(() => window.platform.shareSheet.sharedTexts)).toEqual([copiedText]);
+});
+
+test('a contact in use is refused beside its field', async ({ admin, openApp }) => {
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, 'Invite').click();
+  await submitInvitation(page, 'Twin', admin.contact);
+
+  await expect(page.getByRole('alert')).toContainText('Someone here already uses');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Twin');
+});
+
+test('a revoked invitation is replaced by a new code', async ({ server, admin, openApp }) => {
+  const { code, contact } = await admin.createInvitation('Jonas', 'jonas@example.com');
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, /^Jonas/).click();
+  await getButton(page, 'Revoke invitation').click();
+  await confirmSheet(page, 'Revoke invitation');
+  await expect(server.http.post('/invitations/check', { code, contact })).rejects.toThrow('404');
+
+  await getButton(page, 'Create a new code').click();
+  await confirmSheet(page, 'Create a new code');
+
+  const newCheck = { code: await readInvitationCode(page), contact };
+  expect((await server.http.post('/invitations/check', newCheck)).status).toBe(204);
+});
+
+test('the Admin tab comes and goes with the role', async ({ admin, createPerson, openApp }) => {
+  const rosa = await openApp(await createPerson('Rosa'));
+  const elena = await openApp(admin);
+  await openAdminPanel(elena, 'Members');
+  await getButton(elena, /^Rosa/).click();
+  await expect(rosa.getByRole('tab')).toHaveCount(2);
+
+  await getButton(elena, 'Make administrator').click();
+  await confirmSheet(elena, 'Make administrator');
+  await openAdminPanel(rosa, 'Members');
+  await getButton(rosa, 'Audit log').click();
+
+  await getButton(elena, 'Remove as administrator').click();
+  await confirmSheet(elena, 'Remove as administrator');
+  await expect(rosa.getByRole('tab')).toHaveCount(2);
+});
+
+test('of two administrators who demote each other at once, one remains', async ({
+  admin,
+  createPerson,
+  openApp,
+}) => {
+  const rosa = await createPerson('Rosa', { role: 'admin' });
+  const pages = [];
+  const releases: (() => Promise<void>)[] = [];
+  for (const [person, other] of [
+    [admin, rosa],
+    [rosa, admin],
+  ] as const) {
+    const page = await openApp(person);
+    await page.route('**/admin/users/*', route => void releases.push(() => route.continue()));
+    await openAdminPanel(page, 'Members');
+    await page.getByRole('button', { name: other.name }).click();
+    await getButton(page, 'Remove as administrator').click();
+    await getButton(page.getByRole('dialog'), 'Remove as administrator').click();
+    pages.push(page);
+  }
+  await expect.poll(() => releases.length).toBe(2);
+
+  await Promise.all(releases.map(release => release()));
+
+  for (const page of pages) await expect(page.getByRole('dialog')).toBeHidden();
+  const responses = await Promise.all([admin, rosa].map(person => person.http.get('/me')));
+  expect(responses.map(({ data }) => data.role).sort()).toEqual(['admin', 'member']);
+});
+
+test('the only administrator is told why they cannot step down', async ({ admin, openApp }) => {
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, /^Elena Moreno \(you\)/).click();
+
+  await expect(getVisibleText(page, 'You are the only administrator')).toBeVisible();
+  await expect(getButton(page, /Step down|Deactivate/)).toHaveCount(0);
+});
+
+test('a deactivated user is signed out until reactivated', async ({
+  server,
+  admin,
+  createPerson,
+  openApp,
+}) => {
+  const rosa = await createPerson('Rosa');
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, /^Rosa/).click();
+  await getButton(page, 'Deactivate').click();
+  await confirmSheet(page, 'Deactivate');
+  await expect(rosa.http.get('/me')).rejects.toThrow('401');
+
+  await getButton(page, 'Reactivate').click();
+  await confirmSheet(page, 'Reactivate');
+
+  expect((await Person.signIn(server, rosa.contact)).session.user.status).toBe('active');
+});
+
+test('a long member list is filtered by name', async ({ admin, createPerson, openApp }) => {
+  await inviteCousins(admin, 20);
+  await createPerson('Zoë');
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await page.getByRole('searchbox', { name: 'Find someone' }).fill('ZOE');
+
+  await expect(getButton(page, /^Zoë/)).toBeInViewport();
+  await expect(getButton(page, /^Cousin/)).toHaveCount(0);
+});
+
+test('the audit log pages back to the operator’s first command', async ({ admin, openApp }) => {
+  await inviteCousins(admin, 60);
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, 'Audit log').click();
+  await expect(getVisibleText(page, 'Elena Moreno invited Cousin 60')).toBeVisible();
+
+  const firstEntry = 'The server operator invited Elena Moreno as an administrator';
+  await scrollUntilVisible(page, getVisibleText(page, firstEntry));
+});
