@@ -3,7 +3,7 @@ import { confirmSheet, getButton, getVisibleText, openAdminPanel } from './suppo
 
 const tablet = { device: { platform: 'ios', label: 'iPad Air' } } as const;
 
-test('acceptance check 11: a revoked phone returns to Welcome with its cache cleared', async ({
+test('a phone revoked in the Admin tab returns to Welcome with its cache cleared', async ({
   admin,
   createPerson,
   openApp,

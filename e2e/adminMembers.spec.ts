@@ -146,6 +146,25 @@ test('a deactivated user is signed out until reactivated', async ({
   expect((await Person.signIn(server, rosa.contact)).session.user.status).toBe('active');
 });
 
+test('a user is added to a group from their own screen', async ({
+  admin,
+  createPerson,
+  openApp,
+}) => {
+  await createPerson('Rosa');
+  await admin.createGroup('Cousins');
+  const page = await openApp(admin);
+  await openAdminPanel(page, 'Members');
+  await getButton(page, /^Rosa/).click();
+
+  await getButton(page, 'Add to a group').click();
+  await getButton(page, 'Cousins').click();
+  await expect(page.getByRole('dialog', { name: 'Add to a group' })).toBeHidden();
+  await confirmSheet(page, 'Add');
+
+  await expect(getButton(page, /^Cousins.*2 members/)).toBeVisible();
+});
+
 test('a long member list is filtered by name', async ({ admin, createPerson, openApp }) => {
   await inviteCousins(admin, 20);
   await createPerson('Zoë');

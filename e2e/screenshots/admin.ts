@@ -35,6 +35,11 @@ seededScene('members', async ({ family, openApp, capture }) => {
   await getButton(page, /^Aunt Sofia/).click();
   await expect(getButton(page, 'Deactivate')).toBeVisible();
   await capture(page, 'member');
+  await getButton(page, 'Add to a group').click();
+  await expect(getButton(page, 'Lake Trip')).toBeInViewport({ ratio: 1 });
+  await capture(page, 'member-add-to-group');
+  await getButton(page, 'Lake Trip').click();
+  await confirmSheet(page, 'Cancel');
   await getButton(page, 'Deactivate').click();
   await captureSheet(page, capture, 'member-deactivate');
   await getButton(page, 'Back').click();
@@ -156,21 +161,24 @@ scene('loading, error and offline states', async ({ admin, openApp, capture }) =
   await captureSheet(page, capture, 'offline-request');
 });
 
-scene('longest names and 250 members', async ({ server, admin, createPerson, openApp, capture }) => {
-  const person = await createPerson(LONGEST_NAME, { role: 'admin' });
-  await Person.signIn(server, person.contact);
-  const members = [person, ...(await inviteCousins(admin, 248))];
-  await admin.createGroup(LONGEST_GROUP_NAME, members, { postingPolicy: 'selected' });
-  const page = await openApp(admin);
+scene(
+  'longest names and 250 members',
+  async ({ server, admin, createPerson, openApp, capture }) => {
+    const person = await createPerson(LONGEST_NAME, { role: 'admin' });
+    await Person.signIn(server, person.contact);
+    const members = [person, ...(await inviteCousins(admin, 248))];
+    await admin.createGroup(LONGEST_GROUP_NAME, members, { postingPolicy: 'selected' });
+    const page = await openApp(admin);
 
-  await openAdminPanel(page, 'Members');
-  await scrollUntilVisible(page, getButton(page, /^Maximiliana/));
-  await capture(page, 'members-250');
-  await openAdminPanel(page, 'Devices');
-  await expect(getButton(page, 'Looks fine')).toBeVisible();
-  await capture(page, 'devices-longest-name');
-  await openGroupSettings(page, LONGEST_GROUP_NAME);
-  await capture(page, 'group-settings-250');
-  await scrollUntilVisible(page, getButton(page, 'Delete group'));
-  await capture(page, 'group-settings-250-end');
-});
+    await openAdminPanel(page, 'Members');
+    await scrollUntilVisible(page, getButton(page, /^Maximiliana/));
+    await capture(page, 'members-250');
+    await openAdminPanel(page, 'Devices');
+    await expect(getButton(page, 'Looks fine')).toBeVisible();
+    await capture(page, 'devices-longest-name');
+    await openGroupSettings(page, LONGEST_GROUP_NAME);
+    await capture(page, 'group-settings-250');
+    await scrollUntilVisible(page, getButton(page, 'Delete group'));
+    await capture(page, 'group-settings-250-end');
+  },
+);

@@ -35,7 +35,7 @@ export async function openGroupInfo(page: Page, groupName: string): Promise<void
 /** Presses the button `name` of the open sheet, and waits for the sheet to close. */
 export async function confirmSheet(page: Page, name: string): Promise<void> {
   await getButton(page.getByRole('dialog'), name).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 export async function submitInvitation(page: Page, name: string, contact: string): Promise<void> {

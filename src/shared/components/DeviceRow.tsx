@@ -42,18 +42,22 @@ export function DeviceRow({
   const { formatElapsed } = useDateFormats();
   const area = useDeviceArea(device);
   const isCurrent = useSession(state => state.deviceId === device.id);
-  const isActive = isCurrent || differenceInMinutes(Date.now(), device.lastSeenAt) < ACTIVE_MINUTES;
+  const isActive = differenceInMinutes(Date.now(), device.lastSeenAt) < ACTIVE_MINUTES;
   const isTablet = /pad|\btab/i.test(device.label);
   return (
     <ListRow
       title={title}
       subtitle={
-        <>
-          {`${area} · `}
-          <Text variant="secondary" color={isActive ? 'success' : 'textSecondary'}>
-            {isActive ? t('devices.activeNow') : formatElapsed(device.lastSeenAt)}
-          </Text>
-        </>
+        isCurrent ? (
+          area
+        ) : (
+          <>
+            {`${area} · `}
+            <Text variant="secondary" color={isActive ? 'success' : 'textSecondary'}>
+              {isActive ? t('devices.activeNow') : formatElapsed(device.lastSeenAt)}
+            </Text>
+          </>
+        )
       }
       leading={
         <IconTile

@@ -10,11 +10,12 @@ import { reviewDevice } from '../services/adminService';
 
 interface DeviceReviewProps {
   device: Device;
+  hasAdvice?: boolean;
   onRevoke: () => void;
 }
 
 /** The reason for a device's Unusual flag, and the two ways to resolve it. */
-export function DeviceReview({ device, onRevoke }: DeviceReviewProps): ReactElement {
+export function DeviceReview({ device, hasAdvice, onRevoke }: DeviceReviewProps): ReactElement {
   const { t } = useTranslation('admin');
   const review = useAdminMutation(async api => {
     await reviewDevice(api, device.id);
@@ -26,8 +27,9 @@ export function DeviceReview({ device, onRevoke }: DeviceReviewProps): ReactElem
         <Text variant="secondary" color="textSecondary">
           {t(`devices.reasons.${device.unusualReason}`, {
             name: device.userName,
-            distance: device.unusualDistanceKm ?? 0,
+            distance: Math.round((device.unusualDistanceKm ?? 0) / 10) * 10,
           })}
+          {hasAdvice && ` ${t('devices.advice', { name: device.userName })}`}
         </Text>
       )}
       {review.error && <ErrorText message={getErrorText(review.error)} />}

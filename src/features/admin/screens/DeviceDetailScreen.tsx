@@ -64,12 +64,11 @@ function DeviceDetail({ device }: { device: Device }): ReactElement {
       {device.unusual && (
         <Card>
           <ListRow
-            title={t('devices.unusual')}
+            title={t('devices.unusualTitle')}
             titleColor="warning"
-            subtitle={t('devices.advice', { name: device.userName })}
             leading={<IconTile icon="warning-outline" tone="warning" />}
           />
-          <DeviceReview device={device} onRevoke={() => setIsRevoking(true)} />
+          <DeviceReview hasAdvice device={device} onRevoke={() => setIsRevoking(true)} />
         </Card>
       )}
       <Card>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Button,
@@ -10,6 +11,7 @@ import {
   FormTextField,
   Section,
   SegmentedControl,
+  useBottomPadding,
 } from '@shared/components';
 import type { ScreenProps } from '@shared/navigation';
 
@@ -23,6 +25,7 @@ const ROLES = ['member', 'admin'] as const;
 export function NewInvitationScreen({ route }: ScreenProps<'NewInvitation'>): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
   const { control, ...form } = useInvitationForm(route.params?.groupId);
+  const paddingBottom = useBottomPadding();
   return (
     <AdminPage title={t('newInvitation.title')}>
       <FormContent>
@@ -77,13 +80,15 @@ export function NewInvitationScreen({ route }: ScreenProps<'NewInvitation'>): Re
             <ValidityPicker dayCount={field.value} onChange={field.onChange} />
           )}
         />
+      </FormContent>
+      <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
         {form.errorMessage !== undefined && <ErrorText message={form.errorMessage} />}
         <Button
           label={t('newInvitation.submit')}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />
-      </FormContent>
+      </View>
       <DiscardChangesGuard hasChanges={form.hasUnsavedChanges} />
     </AdminPage>
   );

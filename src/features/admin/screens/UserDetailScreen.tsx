@@ -9,13 +9,12 @@ import type { ScreenProps } from '@shared/navigation';
 
 import { AdminDeviceRow } from '../components/AdminDeviceRow';
 import { AdminPage } from '../components/AdminPage';
-import { GroupRow } from '../components/GroupRow';
 import { Note } from '../components/Note';
 import { QueryContent } from '../components/QueryContent';
 import { UserAccess } from '../components/UserAccess';
+import { UserGroups } from '../components/UserGroups';
 import { useAdminGroups, useDevices, useUsers } from '../hooks/adminQueries';
 import { useListItem } from '../hooks/useListItem';
-import { hasMember } from '../services/groupChanges';
 
 function UserHeader({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +38,6 @@ export function UserDetailScreen({ route }: ScreenProps<'UserDetail'>): ReactEle
   const groupsQuery = useAdminGroups();
   const devicesQuery = useDevices();
   const user = useListItem(usersQuery, ({ id }) => id === userId);
-  const groups = groupsQuery.data?.filter(group => hasMember(group, userId)) ?? [];
   const devices = devicesQuery.data?.filter(device => device.userId === userId) ?? [];
 
   return (
@@ -48,14 +46,7 @@ export function UserDetailScreen({ route }: ScreenProps<'UserDetail'>): ReactEle
         {user && (
           <ScrollContent>
             <UserHeader user={user} />
-            <Section title={t('user.groups')}>
-              <Card>
-                {groups.length === 0 && <Note text={t('user.noGroups')} className="mx-3 py-4" />}
-                {groups.map(group => (
-                  <GroupRow key={group.id} group={group} />
-                ))}
-              </Card>
-            </Section>
+            <UserGroups user={user} groups={groupsQuery.data ?? []} />
             <Section title={t('user.devices')}>
               <Card>
                 {devices.length === 0 && <Note text={t('user.noDevices')} className="mx-3 py-4" />}

@@ -9,7 +9,9 @@ function createUser(id: string, fields: Partial<User> = {}) {
 
 function getSectionName(status: User['status'], invitationStatuses: Invitation['status'][]) {
   const invitations = invitationStatuses.map(status => ({ userId: 'jonas', status }) as Invitation);
-  const sections = partitionDirectory(joinInvitations([createUser('jonas', { status })], invitations));
+  const sections = partitionDirectory(
+    joinInvitations([createUser('jonas', { status })], invitations),
+  );
   return Object.entries(sections).find(([, entries]) => entries.length > 0)?.[0];
 }
 
@@ -21,9 +23,12 @@ describe('partitionDirectory', () => {
     ['invited', ['pending', 'revoked'], 'waiting'],
     ['invited', ['revoked', 'expired'], 'withoutAccess'],
     ['deactivated', ['redeemed'], 'withoutAccess'],
-  ] as const)('lists a user who is %s with invitations %j under %s', (status, history, expected) => {
-    expect(getSectionName(status, [...history])).toBe(expected);
-  });
+  ] as const)(
+    'lists a user who is %s with invitations %j under %s',
+    (status, history, expected) => {
+      expect(getSectionName(status, [...history])).toBe(expected);
+    },
+  );
 });
 
 describe('filterByText', () => {
