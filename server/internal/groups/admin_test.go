@@ -23,7 +23,10 @@ func TestCreateAppliesDefaultsAndAddsCreator(t *testing.T) {
 		ID: group.ID, Name: "Summer trip", PostingPolicy: "all", AllowedMedia: []api.MediaKind{"photo", "video", "pdf"},
 		CreatedBy: family.Ana.UserID, CreatedAt: apptest.StartTime,
 		Members: []api.GroupMember{
-			{UserID: family.Ana.UserID, DisplayName: "Ana", Role: "admin", Status: "active", CanPost: true, CanDownload: true, JoinedAt: apptest.StartTime},
+			{
+				UserID: family.Ana.UserID, DisplayName: "Ana", Role: "admin", Status: "active",
+				CanPost: true, CanDownload: true, JoinedAt: apptest.StartTime,
+			},
 			{UserID: family.Ben.UserID, DisplayName: "Ben", Role: "member", Status: "active", JoinedAt: apptest.StartTime},
 		},
 	}, group)
@@ -92,7 +95,8 @@ func TestAuditRecordsOnlyWhatChanged(t *testing.T) {
 
 func TestUpdateNotifiesMembersAndAdministrators(t *testing.T) {
 	family := apptest.CreateFamily(t)
-	member, administrator, outsider := family.Ben.OpenSocket(), family.Server.CreateAdmin("Dan").OpenSocket(), family.Server.CreateMember("Eva").OpenSocket()
+	member, administrator := family.Ben.OpenSocket(), family.Server.CreateAdmin("Dan").OpenSocket()
+	outsider := family.Server.CreateMember("Eva").OpenSocket()
 
 	family.Ana.UpdateGroup(family.GroupID, object{"name": "Silvas"})
 

@@ -114,7 +114,8 @@ func TestReadMarkerRefusesMessageOfAnotherGroup(t *testing.T) {
 	family := apptest.CreateFamily(t)
 	other := family.Ana.SendText(family.Ana.CreateGroup("Cousins", family.Ben), "hi")
 
-	family.Ben.Patch(apptest.FormatGroupPath(family.GroupID, "/membership"), object{"lastReadMessageId": other.ID}).RequireError(400, "invalid_request")
+	family.Ben.Patch(apptest.FormatGroupPath(family.GroupID, "/membership"), object{"lastReadMessageId": other.ID}).
+		RequireError(400, "invalid_request")
 }
 
 func TestMuteSetsItsEnd(t *testing.T) {

@@ -14,7 +14,8 @@ func FuzzParseFrame(fuzzer *testing.F) {
 	for _, seed := range []string{
 		`{"type":"ping"}`,
 		`{"type":"session.authenticate","data":{"token":"a"}}`,
-		`{"type":"message.send","data":{"groupId":"7b1c2a52-3f0e-4f0b-9d55-0c5a4b1e9a01","clientId":"7b1c2a52-3f0e-4f0b-9d55-0c5a4b1e9a02","kind":"text","text":"\ud83d"}}`,
+		`{"type":"message.send","data":{"groupId":"7b1c2a52-3f0e-4f0b-9d55-0c5a4b1e9a01",` +
+			`"clientId":"7b1c2a52-3f0e-4f0b-9d55-0c5a4b1e9a02","kind":"text","text":"\ud83d"}}`,
 		`{"type":"message.send","data":{"clientId":7,"text":[]}}`,
 		`{"type":"message.send","data":null}`,
 		`[`,

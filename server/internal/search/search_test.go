@@ -77,7 +77,8 @@ func TestSearchWithGroupIDCoversThatGroup(t *testing.T) {
 func TestSearchInGroupOfOthersIsNotFound(t *testing.T) {
 	family := apptest.CreateFamily(t)
 
-	requestSearch(family.Server.CreateAdmin("Dan"), url.Values{"query": {"a"}, "groupId": {family.GroupID.String()}}).RequireError(404, "not_found")
+	requestSearch(family.Server.CreateAdmin("Dan"), url.Values{"query": {"a"}, "groupId": {family.GroupID.String()}}).
+		RequireError(404, "not_found")
 }
 
 func TestSearchPagesNewestFirst(t *testing.T) {
