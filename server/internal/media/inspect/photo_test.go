@@ -152,6 +152,10 @@ func FuzzNormalizePhoto(f *testing.F) {
 	f.Add(newWebP())
 	inspector := inspect.NewInspector()
 	f.Fuzz(func(t *testing.T, content []byte) {
+		// A few bytes can describe a valid image whose decoding exceeds the fuzzer's timeout.
+		if header, _, _ := image.DecodeConfig(bytes.NewReader(content)); header.Width*header.Height > 100_000 {
+			return
+		}
 		photo, err := inspector.NormalizePhoto(t.Context(), openSection(content))
 		if err != nil {
 			require.Regexp(t, "^media_(invalid|too_large): ", err.Error())
