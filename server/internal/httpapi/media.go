@@ -22,7 +22,9 @@ func (h *Handler) StreamMedia(ctx context.Context, request api.StreamMediaReques
 }
 
 // GetMediaThumbnail serves a thumbnail.
-func (h *Handler) GetMediaThumbnail(ctx context.Context, request api.GetMediaThumbnailRequestObject) (api.GetMediaThumbnailResponseObject, error) {
+func (h *Handler) GetMediaThumbnail(
+	ctx context.Context, request api.GetMediaThumbnailRequestObject,
+) (api.GetMediaThumbnailResponseObject, error) {
 	content, err := h.Media.OpenThumbnail(ctx, getCaller(ctx), request.ID)
 	if err != nil {
 		return nil, err

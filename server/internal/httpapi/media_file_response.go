@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"maps"
 	"net/http"
 	"time"
 
@@ -71,9 +72,7 @@ func (w *fileResponseWriter) WriteHeader(status int) {
 	if w.isSuppressed() {
 		return
 	}
-	for name, values := range w.header {
-		w.destination.Header()[name] = values
-	}
+	maps.Copy(w.destination.Header(), w.header)
 	w.destination.WriteHeader(status)
 }
 

@@ -15,11 +15,7 @@ import (
 	"porchlight/server/internal/store"
 )
 
-const (
-	day = 24 * time.Hour
-	// viewOnceLifetime is how long after the send a recipient can open view-once media.
-	viewOnceLifetime = 14 * day
-)
+const day = 24 * time.Hour
 
 // MessageChanger applies a change that the members of a group must learn of.
 type MessageChanger interface {

@@ -23,12 +23,7 @@ func (s *Service) Purge(ctx context.Context) error {
 
 // purgeSentMedia considers all media, or only mediaID when it is not nil.
 func (s *Service) purgeSentMedia(ctx context.Context, mediaID *uuid.UUID) error {
-	now := s.clock.Now()
-	rows, err := s.queries.ListPurgeableMedia(ctx, store.ListPurgeableMediaParams{
-		MediaID:        mediaID,
-		Now:            now,
-		ViewOnceCutoff: now.Add(-viewOnceLifetime),
-	})
+	rows, err := s.queries.ListPurgeableMedia(ctx, mediaID, s.clock.Now())
 	if err != nil {
 		return fmt.Errorf("list purgeable media: %w", err)
 	}

@@ -35,7 +35,7 @@ func authorizeViewOnce(caller session.Caller, access store.GetMediaAccessRow, le
 		return apperror.New(api.ErrorCodeForbidden, "caller is not a recipient of view-once media %s", access.Media.ID)
 	case access.OpenedAt != nil && !holdsLease(caller, access, leaseID, now):
 		return apperror.New(api.ErrorCodeViewOnceOpened, "view-once media %s was already opened", access.Media.ID)
-	case isUnavailable(access.Media, now), !now.Before(access.SentAt.Add(viewOnceLifetime)):
+	case isUnavailable(access.Media, now):
 		return newExpiredError(access.Media.ID)
 	case leaseID == nil:
 		return apperror.New(api.ErrorCodeInvalidRequest, "leaseId is required for view-once media")

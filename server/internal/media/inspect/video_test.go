@@ -34,9 +34,12 @@ func TestSanitizeVideoReadsSizeAndDuration(t *testing.T) {
 		source   mediatest.Video
 		expected inspect.Video
 	}{
-		"landscape":            {mediatest.Video{Milliseconds: 12_500}, inspect.Video{Width: 1920, Height: 1080, DurationSeconds: 12.5}},
-		"rotated":              {mediatest.Video{IsRotated: true}, inspect.Video{Width: 1080, Height: 1920, DurationSeconds: 10}},
-		"fragmented":           {mediatest.Video{IsFragmented: true, Milliseconds: 42_000}, inspect.Video{Width: 1920, Height: 1080, DurationSeconds: 42}},
+		"landscape": {mediatest.Video{Milliseconds: 12_500}, inspect.Video{Width: 1920, Height: 1080, DurationSeconds: 12.5}},
+		"rotated":   {mediatest.Video{IsRotated: true}, inspect.Video{Width: 1080, Height: 1920, DurationSeconds: 10}},
+		"fragmented": {
+			mediatest.Video{IsFragmented: true, Milliseconds: 42_000},
+			inspect.Video{Width: 1920, Height: 1080, DurationSeconds: 42},
+		},
 		"stopped at the limit": {mediatest.Video{Milliseconds: 300_040}, inspect.Video{Width: 1920, Height: 1080, DurationSeconds: 300.04}},
 		"trimmed by an edit list": {
 			mediatest.Video{SampleMilliseconds: 400_000, TrackBoxes: mediatest.NewBox("edts")},

@@ -12,7 +12,7 @@ func NewPDF(pageCount int) []byte {
 	objects := []string{"<< /Type /Catalog /Pages 2 0 R >>", ""}
 	for range pageCount {
 		objects = append(objects, "<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << >> >>")
-		pageReferences.WriteString(fmt.Sprint(len(objects), " 0 R "))
+		fmt.Fprintf(&pageReferences, "%d 0 R ", len(objects))
 	}
 	objects[1] = fmt.Sprintf("<< /Type /Pages /Count %d /Kids [%s] >>", pageCount, &pageReferences)
 	return AssemblePDF(objects...)

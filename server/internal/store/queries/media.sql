@@ -11,7 +11,6 @@ SELECT
     sqlc.embed(media),
     messages.id AS message_id,
     messages.view_once,
-    messages.created_at AS sent_at,
     memberships.can_download,
     (recipients.user_id IS NOT NULL)::boolean AS is_recipient,
     recipients.opened_at,
@@ -44,13 +43,10 @@ WHERE NOT media.purged
     AND (sqlc.narg(media_id)::uuid IS NULL OR media.id = sqlc.narg(media_id))
     AND (
         media.expires_at <= @now::timestamptz
-        OR messages.view_once AND (
-            messages.created_at <= @view_once_cutoff
-            OR NOT EXISTS (
-                SELECT FROM view_once_recipients recipients
-                WHERE recipients.message_id = messages.id
-                    AND (recipients.opened_at IS NULL OR recipients.lease_ends_at > @now::timestamptz)
-            )
+        OR messages.view_once AND NOT EXISTS (
+            SELECT FROM view_once_recipients recipients
+            WHERE recipients.message_id = messages.id
+                AND (recipients.opened_at IS NULL OR recipients.lease_ends_at > @now::timestamptz)
         )
     )
 ORDER BY messages.created_at;
