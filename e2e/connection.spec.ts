@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { unlimitedRates } from '../dev/runner/DevServer';
 import { expect, type Person } from './support';
-import { getBubble, sendText } from './support/chat';
+import { getBubble, openChat, sendText } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
 
 const OFFLINE_BANNER = 'Offline – messages will send when reconnected';
@@ -59,7 +58,7 @@ test('a message whose ack is lost before a server restart is stored once and mar
 
   await server.stop();
   isDroppingMessageFrames = false;
-  await server.start(unlimitedRates);
+  await server.start();
 
   await expect(getBubble(page, 'Did this arrive?')).toHaveAccessibleName(/, Sent$/, {
     timeout: 30_000,
@@ -84,10 +83,12 @@ test('with the server down, the app opens on its cache and keeps a queued messag
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: group.name })).toContainText('Lunch is at one');
   await expect(getBanner(page, UNREACHABLE_BANNER)).toBeVisible();
-  await server.start(unlimitedRates);
-  await expect(getBanner(page, UNREACHABLE_BANNER)).toBeHidden({ timeout: 30_000 });
+  await openChat(page, group.name);
+  await expect(getBubble(page, 'Lunch is at one')).toBeVisible();
+  await expect(getBubble(page, 'I will be there')).toHaveAccessibleName(/, Sending$/);
+  await server.start();
+  await expect(getBanner(page, UNREACHABLE_BANNER)).toHaveCount(0, { timeout: 30_000 });
   await expect
     .poll(() => listStoredTexts(admin, group))
     .toEqual(['Lunch is at one', 'I will be there']);
@@ -106,7 +107,7 @@ test('acceptance check 11: a revoked device returns to Welcome with its cache er
   await admin.http.delete(`/admin/devices/${theo.session.device.id}`);
 
   await expect(page.getByText('This phone was signed out')).toBeVisible();
-  await expect(page.getByLabel('Invite code')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect
     .poll(() =>
       page.evaluate(async () => ({
