@@ -34,7 +34,7 @@ type uploadResponse struct {
 
 func (u uploadResponse) VisitUploadMediaResponse(w http.ResponseWriter) error {
 	controller := http.NewResponseController(w)
-	if err := errors.Join(controller.EnableFullDuplex(), controller.SetReadDeadline(time.Now().Add(transferIdleTimeout))); err != nil {
+	if err := controller.SetReadDeadline(time.Now().Add(transferIdleTimeout)); err != nil {
 		return err
 	}
 	uploaded, err := u.storeUpload(uploadForm{parts: u.parts, connection: controller})
@@ -44,6 +44,10 @@ func (u uploadResponse) VisitUploadMediaResponse(w http.ResponseWriter) error {
 
 	// The refusal is sent at once. Some clients read it only after they have sent the whole body,
 	// and would report a closed connection as a network failure, so the rest is discarded.
+	// Full duplex is limited to this path: net/http cannot reuse such a connection with unread bytes.
+	if err := controller.EnableFullDuplex(); err != nil {
+		return err
+	}
 	w.Header().Set("Connection", "close")
 	u.handler.writeError(&singleWriteResponse{ResponseWriter: w}, u.request, err)
 	if controller.Flush() == nil && !errors.Is(err, errUploadStalled) {

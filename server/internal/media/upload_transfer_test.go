@@ -2,6 +2,7 @@ package media_test
 
 import (
 	"bufio"
+	"bytes"
 	"errors"
 	"io"
 	"net"
@@ -59,6 +60,31 @@ func (f fixture) newPausedUpload(action func() error) *http.Request {
 	}), video))
 }
 
+func (f fixture) dialServer(t *testing.T) net.Conn {
+	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(f.URL, "http://"))
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, connection.Close()) })
+	return connection
+}
+
+func TestUploadLeavesTheConnectionReusable(t *testing.T) {
+	f := startFixture(t)
+	connection := f.dialServer(t)
+	responses := bufio.NewReader(connection)
+
+	for range 3 {
+		request := f.newUploadRequest(bytes.NewReader(f.photo))
+		// The multipart reader stops at the closing boundary and leaves this epilogue unread.
+		request.Body = io.NopCloser(io.MultiReader(request.Body, padContent(nil, 16<<10)))
+		require.NoError(t, request.Write(connection))
+
+		response, err := http.ReadResponse(responses, request)
+		require.NoError(t, err)
+		require.NoError(t, response.Body.Close())
+		require.Equal(t, 201, response.StatusCode)
+	}
+}
+
 func TestUploadChecksThePostingPolicyBeforeTheFileArrives(t *testing.T) {
 	f := startFixture(t)
 	f.admin.UpdateGroup(f.groupID, apptest.Object{"postingPolicy": "admins"})
@@ -74,9 +100,7 @@ func TestUploadRefusalReachesAClientThatReadsOnlyAfterSending(t *testing.T) {
 	f := startFixture(t)
 	f.admin.UpdateGroup(f.groupID, apptest.Object{"postingPolicy": "admins"})
 	request := f.newUploadRequest(openLargeVideo(30 << 20))
-	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", request.Host)
-	require.NoError(t, err)
-	defer func() { require.NoError(t, connection.Close()) }()
+	connection := f.dialServer(t)
 
 	require.NoError(t, request.Write(connection))
 
