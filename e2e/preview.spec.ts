@@ -1,16 +1,12 @@
 import type { FrameLocator, Page } from '@playwright/test';
 
 import { expect, test } from './support';
+import { sendText } from './support/chat';
 
 test.use({ isSeeded: true });
 
 async function openSundayFamily(app: Page | FrameLocator) {
   await app.getByRole('button', { name: /^Sunday Family/ }).click();
-}
-
-async function sendText(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
 test('two tabs of one browser chat as two people', async ({ context, previewUrl }) => {

@@ -69,7 +69,10 @@ export const test = base.extend<Fixtures>({
   ],
 
   previewUrl: async ({ server }, use) => {
-    const serveBuild = Router().use('/preview', express.static(server.options.binaryDirectory));
+    const serveBuild = Router().use(
+      '/preview',
+      express.static(process.env.E2E_PREVIEW_DIRECTORY ?? ''),
+    );
     const preview = await startPreviewServer({ port: 0, apiUrl: server.url, serveBuild });
     await use(preview.url);
     preview.stop();

@@ -8,7 +8,7 @@ import { compileStylesheet } from '../../dev/preview-server/stylesheet';
 import { resolveDatabaseUrl } from '../../dev/runner/database';
 import { buildServerBinaries } from '../../dev/runner/go';
 import { deleteSeedTemplate } from './seedTemplate';
-import { createStorageName } from './serverStorage';
+import { binaryDirectory, createStorageName } from './serverStorage';
 
 const builders = { 'app.js': buildBundle, 'app.css': compileStylesheet };
 
@@ -27,11 +27,11 @@ async function buildPreview(outputDirectory: string): Promise<void> {
 export default async function setUpRun(): Promise<() => Promise<void>> {
   process.env.E2E_DATABASE_URL = await resolveDatabaseUrl();
   const directory = await mkdtemp(path.join(tmpdir(), 'porchlight-e2e-'));
-  process.env.E2E_DIRECTORY = directory;
+  process.env.E2E_PREVIEW_DIRECTORY = directory;
   // A template named by SEED_TEMPLATE is kept for later runs.
   const seedName = process.env.SEED_TEMPLATE ?? createStorageName();
   process.env.E2E_SEED_NAME = seedName;
-  await Promise.all([buildServerBinaries(directory), buildPreview(directory)]);
+  await Promise.all([buildServerBinaries(binaryDirectory), buildPreview(directory)]);
   return async () => {
     if (!process.env.SEED_TEMPLATE) await deleteSeedTemplate(seedName);
     await rm(directory, { recursive: true, force: true });

@@ -3,6 +3,7 @@ import { cp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { resolveProjectPath } from '../../dev/paths';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -13,6 +14,9 @@ import { unlimitedRates, type DevServerOptions } from '../../dev/runner/DevServe
 import { findFreePort } from '../../dev/runner/ports';
 
 export type ServerStorage = Pick<DevServerOptions, 'databaseUrl' | 'mediaDirectory'>;
+
+/** The same for each run, so that Go links the binaries only after a change. */
+export const binaryDirectory = resolveProjectPath('node_modules/.cache/e2e');
 
 export function createStorageName(): string {
   return randomBytes(6).toString('hex');
@@ -43,6 +47,5 @@ export async function deleteStorage(storage: ServerStorage): Promise<void> {
 
 /** Completes `storage` with the run's binaries and a free port. */
 export async function createServerOptions(storage: ServerStorage): Promise<DevServerOptions> {
-  const binaryDirectory = process.env.E2E_DIRECTORY ?? '';
   return { ...storage, binaryDirectory, port: await findFreePort(), environment: unlimitedRates };
 }
