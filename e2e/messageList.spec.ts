@@ -141,6 +141,26 @@ test.describe('with everything read', () => {
     await expect(getBubble(page, 'milk')).toBeInViewport({ ratio: 1 });
   });
 
+  test('a screenful that arrives in the background is neither skipped nor read', async ({
+    admin,
+    theo,
+    group,
+    openGroupChat,
+  }) => {
+    const page = await openGroupChat(theo);
+    await getStableTop(getNumberedBubble(page, 200));
+    await page.evaluate(() => window.platform.lifecycle.setForeground(false));
+    for (let number = 201; number <= 230; number++) {
+      await admin.sendText(group, formatNumberedText(number));
+    }
+    await expect(page.getByLabel(formatNumberedText(230)).first()).toBeAttached();
+
+    await page.evaluate(() => window.platform.lifecycle.setForeground(true));
+
+    await expect(getJumpButton(page)).toHaveAccessibleName(/, (2\d|30) new messages$/);
+    await expect(getNumberedBubble(page, 200)).toBeInViewport();
+  });
+
   test('the newest message stays above a growing composer', async ({ theo, openGroupChat }) => {
     const page = await openGroupChat(theo);
     await expect(getNumberedBubble(page, 200)).toBeInViewport();

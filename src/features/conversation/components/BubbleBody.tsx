@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityProps, View } from 'react-native';
@@ -7,8 +8,12 @@ import { useDateFormats } from '@shared/hooks';
 import { getMessagePreview } from '@shared/utils/getMessagePreview';
 
 import { type DeliveryState, getDeliveryState } from '../services/messageContent';
+import { getTextDirection } from '../services/messageText';
 import { getRowMessage, type MessageRow } from '../services/RowBuilder';
 import { MessageText } from './MessageText';
+
+/** The width of a delivery icon and its gap, in digits. */
+const ICON_DIGIT_COUNT = 2;
 
 const deliveryIcons: Record<DeliveryState, IconName> = {
   pending: 'time-outline',
@@ -41,6 +46,10 @@ export function BubbleBody({
   const deletionText = message?.deletedAt && getMessagePreview(message).text;
   const editedText = message?.editedAt && !deletionText && t('message.edited');
   const deliveryState = row.isOwn && !deletionText && getDeliveryState(row.content);
+  // The time shares the last line of left-to-right text. Otherwise it wraps below when needed.
+  const isTimeInline = !!text && !maxLineCount && getTextDirection(text) === 'ltr';
+  const timeDigitCount =
+    `${editedText || ''}${time}`.length + (deliveryState ? ICON_DIGIT_COUNT : 0);
   const labelParts = [
     row.isOwn ? t('you') : message?.senderName,
     deletionText || text,
@@ -69,12 +78,18 @@ export function BubbleBody({
         <MessageText
           text={text}
           isOwn={row.isOwn}
+          reservedDigitCount={isTimeInline ? timeDigitCount : 0}
           maxLineCount={maxLineCount}
           onLinkPress={onLinkPress}
           onLongPress={onLongPress}
         />
       ) : null}
-      <View className="flex-row items-center gap-1 pb-px">
+      <View
+        className={clsx(
+          'flex-row items-center gap-1 pb-px',
+          isTimeInline && 'absolute bottom-1 right-2',
+        )}
+      >
         {editedText && (
           <Text variant="caption" color={color}>
             {editedText}

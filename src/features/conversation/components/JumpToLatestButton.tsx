@@ -20,15 +20,17 @@ export function JumpToLatestButton({
     <PressableScale
       aria-label={count > 0 ? t('list.jumpToLatestWithCount', { count }) : t('list.jumpToLatest')}
       onPress={onPress}
-      className="absolute bottom-3 self-center"
+      className="absolute bottom-3 right-3"
     >
       <View
-        className="min-h-11 flex-row items-center gap-2 rounded-full bg-tab-bar px-4"
+        className="min-h-11 flex-row items-center gap-2 rounded-full bg-primary px-4"
         style={{ boxShadow: `0 4px 18px ${colors.glow}` }}
       >
-        <Icon name="arrow-down" size={18} />
-        <Text variant="secondaryStrong">{t('list.jumpToLatest')}</Text>
-        {count > 0 && <CountBadge count={count} />}
+        <Icon name="arrow-down" size={18} color="onPrimary" />
+        <Text variant="secondaryStrong" color="onPrimary">
+          {t('list.jumpToLatest')}
+        </Text>
+        {count > 0 && <CountBadge count={count} isMuted />}
       </View>
     </PressableScale>
   );

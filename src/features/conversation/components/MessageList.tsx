@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ConversationView } from '@shared/sync';
 
+import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useReadMarker } from '../hooks/useReadMarker';
 import { END_THRESHOLD, useScrollPosition } from '../hooks/useScrollPosition';
 import type { ScrollTarget } from '../hooks/useScrollTarget';
@@ -48,15 +49,20 @@ export function MessageList({
   unreadCount,
 }: MessageListProps): ReactElement {
   const { hasOlder, hasNewer, hasPageError, loadOlder, loadNewer } = conversation;
-  const { position, updatePosition, handleLayout } = useScrollPosition(target.listRef);
-  const reportVisibleRows = useReadMarker(!target.isLocating);
+  const isScreenActive = useIsScreenActive();
+  const followsNewMessages = isScreenActive && !hasNewer;
+  const { position, updatePosition, handleLayout } = useScrollPosition(
+    target.listRef,
+    isScreenActive,
+  );
+  const reportVisibleRows = useReadMarker(isScreenActive && !target.isLocating);
   const positionConfig = useMemo(
     () => ({
       startRenderingFromBottom: true,
       animateAutoScrollToBottom: false,
-      autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+      autoscrollToBottomThreshold: followsNewMessages ? END_THRESHOLD : undefined,
     }),
-    [hasNewer],
+    [followsNewMessages],
   );
   const canJump = hasNewer || position === 'far' || (position === 'near' && unreadCount > 0);
 
@@ -81,7 +87,8 @@ export function MessageList({
         onScroll={updatePosition}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) => {
-          reportVisibleRows(viewableItems.map(({ item }) => item));
+          // FlashList reports after a delay, by which time an index may have no item.
+          reportVisibleRows(viewableItems.map(({ item }) => item).filter(Boolean));
           updatePosition();
         }}
         keyboardShouldPersistTaps="handled"

@@ -5,6 +5,10 @@ import { Text } from '@shared/components';
 
 import { getTextDirection, isShortEmojiSequence, splitLinks } from '../services/messageText';
 
+/** As wide as a digit, and non-breaking. */
+const FIGURE_SPACE = '\u2007';
+/** Ends the line, so that the spaces before it are not trimmed. */
+const ZERO_WIDTH_SPACE = '\u200b';
 const LARGE_EMOJI_STYLE: TextStyle = { fontSize: 40, lineHeight: 50 };
 
 /** Aligns users' text by its own direction, whatever the language of the app. */
@@ -16,6 +20,8 @@ export function getDirectionStyle(text: string): TextStyle {
 interface MessageTextProps {
   text: string;
   isOwn: boolean;
+  /** Leaves the width of this many caption-size digits free after the last word. */
+  reservedDigitCount: number;
   maxLineCount?: number;
   onLinkPress?: (url: string) => void;
   onLongPress?: () => void;
@@ -24,6 +30,7 @@ interface MessageTextProps {
 export function MessageText({
   text,
   isOwn,
+  reservedDigitCount,
   maxLineCount,
   onLinkPress,
   onLongPress,
@@ -50,6 +57,9 @@ export function MessageText({
         ) : (
           segmentText
         ),
+      )}
+      {reservedDigitCount > 0 && (
+        <Text variant="caption">{` ${FIGURE_SPACE.repeat(reservedDigitCount)}${ZERO_WIDTH_SPACE}`}</Text>
       )}
     </Text>
   );

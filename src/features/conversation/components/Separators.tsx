@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@shared/components';
-import { useDateFormats } from '@shared/hooks';
+import { useDateFormats, useNow } from '@shared/hooks';
+
+const LABEL_REFRESH_INTERVAL_MS = 60_000;
 
 export const DaySeparator = memo(function DaySeparator({
   dayStartMs,
@@ -11,6 +13,8 @@ export const DaySeparator = memo(function DaySeparator({
   dayStartMs: number;
 }): ReactElement {
   const { formatDay } = useDateFormats();
+  // "Today" becomes "Yesterday" in a chat that stays open.
+  useNow(LABEL_REFRESH_INTERVAL_MS);
   return (
     <View className="items-center pt-3">
       <View className="rounded-full bg-card px-3 py-1">

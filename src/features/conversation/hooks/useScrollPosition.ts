@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { Row } from '../services/RowBuilder';
@@ -17,22 +17,38 @@ interface ScrollPositionTracker {
   handleLayout(event: LayoutChangeEvent): void;
 }
 
+/** Returns undefined while `list` has no height. */
+function measurePosition(list: FlashListRef<Row> | null): ScrollPosition | undefined {
+  const height = list?.getWindowSize().height;
+  if (!list || !height) return undefined;
+  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  const screenCount = (contentHeight - list.getAbsoluteLastScrollOffset() - height) / height;
+  if (screenCount > 1) return 'far';
+  return screenCount > END_THRESHOLD ? 'near' : 'end';
+}
+
 export function useScrollPosition(
   listRef: RefObject<FlashListRef<Row> | null>,
+  isScreenActive: boolean,
 ): ScrollPositionTracker {
   const [position, setPosition] = useState<ScrollPosition>('end');
   const heightRef = useRef(0);
+  const wasAtEndRef = useRef(false);
 
-  const updatePosition = useCallback(() => {
-    const list = listRef.current;
-    if (!list) return;
-    const { height } = list.getWindowSize();
-    if (height === 0) return;
-    const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
-    const screenCount = (contentHeight - list.getAbsoluteLastScrollOffset() - height) / height;
-    if (screenCount > 1) setPosition('far');
-    else setPosition(screenCount > END_THRESHOLD ? 'near' : 'end');
-  }, [listRef]);
+  function updatePosition(): void {
+    const measuredPosition = measurePosition(listRef.current);
+    if (measuredPosition) setPosition(measuredPosition);
+  }
+
+  // An inactive list does not follow new messages. It catches up only if that skips none of them.
+  const handleActivityChange = useEffectEvent((isActive: boolean) => {
+    if (isActive && wasAtEndRef.current) {
+      if (measurePosition(listRef.current) === 'far') setPosition('far');
+      else listRef.current?.scrollToEnd({ animated: false });
+    }
+    wasAtEndRef.current = !isActive && position === 'end';
+  });
+  useEffect(() => handleActivityChange(isScreenActive), [isScreenActive]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const isShrinking = layout.height > 0 && layout.height < heightRef.current;

@@ -11,7 +11,6 @@ const READ_DELAY_MS = 3000;
 
 let harness: ServicesHarness;
 setUpHarness(created => (harness = created));
-afterEach(() => jest.restoreAllMocks());
 
 async function openChat() {
   await harness.signIn();
@@ -31,14 +30,17 @@ describe('with 10,000 messages loaded', () => {
   async function openLongChat() {
     const lastMessage = harness.server.postNumberedMessages('family', 10_000).at(-1)!;
     harness.server.setReadMarker(lastMessage.id);
-    const page = { messages: harness.server.listMessages('family'), revision: 10_000 };
-    harness.server.interceptRequest = ({ path }) =>
-      path.endsWith('/messages') ? { status: 200, data: { ...page, hasMore: false } } : undefined;
     await openChat();
+    await settleApp(undefined, READ_DELAY_MS);
+    const messages = harness.server.listMessages('family').slice(0, -50);
+    const olderPage = { status: 200, data: { messages, revision: 10_000, hasMore: false } };
+    harness.server.interceptRequest = ({ params }) =>
+      params.beforeSequence ? olderPage : undefined;
+    await settleApp(() => void harness.services.sync.getConversation('family').loadOlder());
     await settleApp(undefined, READ_DELAY_MS);
     expect(harness.getDisplayedTexts()).toHaveLength(10_000);
     // Every render of a row calls this hook once.
-    const hook = jest.spyOn(bubbleAccessibility, 'useBubbleAccessibility');
+    const hook = jest.spyOn(bubbleAccessibility, 'useBubbleAccessibility').mockClear();
     return () => hook.mock.calls.map(([row]) => row.content.text);
   }
 
@@ -76,6 +78,7 @@ describe('the read marker', () => {
     await settleApp(() => harness.platform.lifecycle.setForeground(false));
     await settleApp(() => harness.server.postMessage('family', 'Hello'), READ_DELAY_MS);
     await settleApp(undefined, READ_DELAY_MS);
+    expect(screen.getByLabelText(/^Omar, Hello/)).toBeOnTheScreen();
   }
 
   test('stays while the app is in the background', async () => {
