@@ -22,9 +22,9 @@ export function NotificationSettings(): ReactElement | null {
         subtitle={t(`settings.${permission}.message`)}
         leading={
           permission === 'denied' ? (
-            <IconTile icon="notifications-off" tone="warning" />
+            <IconTile icon="notifications-off-outline" tone="warning" />
           ) : (
-            <IconTile icon="notifications" />
+            <IconTile icon="notifications-outline" />
           )
         }
         onPress={permission === 'undetermined' ? promptForPermission : openSystemSettings}
@@ -33,7 +33,7 @@ export function NotificationSettings(): ReactElement | null {
         <ListRow
           title={t('settings.batteryRestricted.title')}
           subtitle={t('settings.batteryRestricted.message')}
-          leading={<IconTile icon="battery-half" tone="warning" />}
+          leading={<IconTile icon="battery-half-outline" tone="warning" />}
           onPress={() => void backgroundDelivery?.openBatterySettings().catch(logError)}
         />
       )}
@@ -41,7 +41,7 @@ export function NotificationSettings(): ReactElement | null {
         <ListRow
           title={t('settings.suspended.title')}
           subtitle={t('settings.suspended.message')}
-          leading={<IconTile icon="information-circle" tone="neutral" />}
+          leading={<IconTile icon="information-circle-outline" tone="neutral" />}
         />
       )}
     </>
