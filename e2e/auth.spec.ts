@@ -21,8 +21,8 @@ test('acceptance check 1: an invitation with another contact is refused and send
   await submitInvitation(page, code, 'theo@example.com');
 
   await expect(page.getByText(invalidInvitationText)).toBeVisible();
-  expect(await server.listSignInCodes('theo@example.com')).toEqual([]);
-  expect(await server.listSignInCodes('rosa@example.com')).toEqual([]);
+  expect(await server.readInbox('theo@example.com')).toEqual([]);
+  expect(await server.readInbox('rosa@example.com')).toEqual([]);
 });
 
 test('acceptance check 2: a redeemed invitation leads to Location Consent, then empty Chats', async ({

@@ -11,6 +11,11 @@ async function readNewestDevice(person: Person) {
   return devices.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))[0];
 }
 
+function setPortlandCoordinates(page: Page) {
+  const coordinates = { latitude: 45.5231, longitude: -122.6765 };
+  return page.evaluate(value => (window.platform.location.coordinates = value), coordinates);
+}
+
 function denyLocationPermission(page: Page) {
   return page.evaluate(() => (window.platform.location.grantsOnRequest = false));
 }
@@ -29,6 +34,7 @@ test.describe('Location Consent', () => {
   });
 
   test('Allow stores rounded coordinates', async ({ admin }) => {
+    await setPortlandCoordinates(page);
     await getButton(page, 'Allow').click();
 
     await expect.poll(() => readNewestDevice(admin)).toMatchObject(sharedLocation);
@@ -56,6 +62,7 @@ test.describe('Location Consent', () => {
 
 test('turning the setting off erases the stored coordinates', async ({ admin, openApp }) => {
   const page = await openApp(admin);
+  await setPortlandCoordinates(page);
   await openSettings(page);
   await getLocationSwitch(page).click();
   await expect.poll(() => readNewestDevice(admin)).toMatchObject(sharedLocation);

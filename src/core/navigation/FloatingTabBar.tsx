@@ -10,6 +10,8 @@ import { Icon, type IconName, PressableScale, Text } from '@shared/components';
 import type { TabRoutes } from '@shared/navigation';
 import { useTheme } from '@shared/theme';
 
+import { ContentFade } from './ContentFade';
+
 const MIN_BOTTOM_MARGIN = 16;
 
 const tabIcons: Record<keyof TabRoutes, { focused: IconName; unfocused: IconName }> = {
@@ -36,7 +38,7 @@ function TabButton({ name, isFocused, hasDot, onPress }: TabButtonProps): ReactE
       aria-selected={isFocused}
       onPress={onPress}
     >
-      <View className="min-h-[66px] min-w-24 items-center justify-center gap-0.5 px-2 py-2">
+      <View className="min-h-16 min-w-24 items-center justify-center gap-0.5 px-2 py-2">
         <View>
           <Icon
             name={tabIcons[name][isFocused ? 'focused' : 'unfocused']}
@@ -71,9 +73,10 @@ export function FloatingTabBar({
       className="absolute inset-x-0 bottom-0 items-center"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
+      <ContentFade />
       <View
         role="tablist"
-        className="flex-row rounded-full bg-tab-bar px-2"
+        className="flex-row rounded-full border border-fill-strong bg-tab-bar px-2"
         style={{ boxShadow: `0 8px 28px ${colors.glow}` }}
       >
         {state.routes.map((route, routeIndex) => (

@@ -25,7 +25,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text color="textSecondary" className="max-w-[320px] text-center">
         {message}
       </Text>
-      {action && <View className="pt-4">{action}</View>}
+      {action && <View className="min-w-40 pt-4">{action}</View>}
     </View>
   );
 }

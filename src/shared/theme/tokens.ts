@@ -90,11 +90,11 @@ export const inactiveAvatarGradient = { from: '#c3c5cf', to: '#9b9eac' };
 
 export const wallpaperPresets = {
   midnight: { light: light.backgroundDeep, dark: dark.backgroundDeep },
-  forest: { light: '#d9efe2', dark: '#0a2822' },
-  plum: { light: '#f4e0f0', dark: '#29112d' },
-  amber: { light: '#fbead2', dark: '#2d1e10' },
-  lagoon: { light: '#d5ecf6', dark: '#062535' },
-  slate: { light: '#e2e4ea', dark: '#111319' },
+  forest: { light: '#d9efe2', dark: '#113f36' },
+  plum: { light: '#f4e0f0', dark: '#45204b' },
+  amber: { light: '#fbead2', dark: '#4a3018' },
+  lagoon: { light: '#d5ecf6', dark: '#0e3b52' },
+  slate: { light: '#e2e4ea', dark: '#33363e' },
 } satisfies Record<string, Record<ColorScheme, string>>;
 
 export type WallpaperPreset = keyof typeof wallpaperPresets;

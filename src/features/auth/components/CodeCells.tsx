@@ -45,6 +45,8 @@ export function CodeCells({ code, onChangeText, wrongCodeCount }: CodeCellsProps
         onChangeText={onChangeText}
         cellCount={CODE_LENGTH}
         maxLength={MAX_PASTE_LENGTH}
+        // Android offers no Paste menu while the caret is hidden.
+        caretHidden={code !== ''}
         inputMode="numeric"
         textContentType="oneTimeCode"
         keyboardAppearance={scheme}

@@ -35,7 +35,7 @@ export function WelcomeHero({ tagline }: { tagline: string }): ReactElement {
       <Text role="heading" variant={isTall ? 'display' : 'title'} maxFontSizeMultiplier={1.4}>
         {t('appName')}
       </Text>
-      <Text color="textSecondary" className="max-w-[270px] pt-1 text-center">
+      <Text color="textSecondary" className="max-w-[240px] pt-1 text-center">
         {tagline}
       </Text>
     </View>

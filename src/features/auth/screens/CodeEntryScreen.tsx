@@ -13,6 +13,7 @@ import {
   Text,
 } from '@shared/components';
 import { formatContact } from '@shared/forms';
+import { useIsTallWindow } from '@shared/hooks';
 import type { ScreenProps } from '@shared/navigation';
 
 import { CodeCells } from '../components/CodeCells';
@@ -25,15 +26,15 @@ function ContactText({ contact }: { contact: string }): ReactElement {
 }
 
 function SignInLock({ lockSeconds }: { lockSeconds: number }): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   return (
     <EmptyState
       icon="lock-closed"
       tone="warning"
       title={t('code.lockedTitle')}
-      message={t('common:errors.sign_in_locked')}
+      message={t('code.lockedMessage')}
       action={
-        <View role="timer" className="rounded-full bg-fill px-6 py-3">
+        <View role="timer" className="items-center rounded-full bg-fill px-6 py-3">
           <Text variant="bodyStrong" style={{ fontVariant: ['tabular-nums'] }}>
             {t('code.unlocksIn', { time: formatCountdown(lockSeconds) })}
           </Text>
@@ -47,6 +48,8 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   const { t } = useTranslation(['auth', 'common']);
   const { resendAtMs, ...identity } = route.params;
   const entry = useCodeEntry(identity, resendAtMs);
+  // In a short window the title moves into the header, to keep the field above the keyboard.
+  const isTall = useIsTallWindow();
   const isResendLocked = entry.resendSeconds > 0;
 
   if (entry.lockSeconds > 0) {
@@ -61,12 +64,14 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   }
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={isTall ? undefined : t('code.title')} />
       <FormContent>
         <View className="gap-2">
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
-            {t('code.title')}
-          </Text>
+          {isTall && (
+            <Text role="heading" variant="title" className="pt-4">
+              {t('code.title')}
+            </Text>
+          )}
           <Text color="textSecondary">
             <Trans
               t={t}

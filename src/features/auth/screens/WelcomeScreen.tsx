@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, ErrorText, FormContent, FormTextField, Notice, Screen } from '@shared/components';
 import { formatInvitationCode } from '@shared/forms';
@@ -42,7 +42,6 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
               control={form.control}
               name="invitationCode"
               label={t('welcome.codeLabel')}
-              placeholder={t('welcome.codePlaceholder')}
               formatText={text => (openInvitationLink(text) ? '' : formatInvitationCode(text))}
               autoCapitalize="characters"
               autoComplete="off"
@@ -50,14 +49,13 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
               enterKeyHint="next"
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('contact')}
-              style={styles.invitationCode}
+              style={{ fontFamily: fontFamilies.semibold, fontSize: 20, letterSpacing: 3 }}
             />
           )}
           <FormTextField
             control={form.control}
             name="contact"
             label={t('welcome.contactLabel')}
-            placeholder={t('welcome.contactPlaceholder')}
             inputMode="email"
             autoCapitalize="none"
             autoComplete="email"
@@ -78,7 +76,3 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  invitationCode: { fontFamily: fontFamilies.semibold, fontSize: 20, letterSpacing: 3 },
-});

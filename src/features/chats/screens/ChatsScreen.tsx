@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@shared/api';
+import { ApiError, type Group } from '@shared/api';
 import {
   ConnectionBanner,
   ErrorState,
@@ -32,6 +33,8 @@ export function ChatsScreen(): ReactElement {
   const connectionProblem = useConnectionProblem();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const paddingBottom = useBottomPadding();
+  const listRef = useRef<FlashListRef<Group>>(null);
+  useScrollToTop(listRef);
   const hasGroups = groups.length > 0;
 
   return (
@@ -52,6 +55,7 @@ export function ChatsScreen(): ReactElement {
       <ConnectionBanner className="mx-5 mb-2.5 rounded-input" />
       {hasGroups ? (
         <FlashList
+          ref={listRef}
           data={groups}
           extraData={nowMs}
           keyExtractor={group => group.id}

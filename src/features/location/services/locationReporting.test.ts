@@ -8,6 +8,7 @@ let harness: ServicesHarness;
 setUpHarness(newHarness => {
   harness = newHarness;
   harness.platform.location.isGranted = true;
+  harness.platform.location.coordinates = { latitude: 45.5231, longitude: -122.6765 };
 });
 
 function listReports() {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type Device, getErrorText } from '@shared/api';
 import {
-  Button,
   Card,
   ConfirmSheet,
   DeviceRow,
   ErrorState,
+  IconButton,
   ListSkeleton,
   Screen,
   ScreenHeader,
@@ -50,7 +50,7 @@ export function MyDevicesScreen(): ReactElement {
         {isPending && <ListSkeleton rowCount={2} />}
         {error && !devices && <ErrorState error={error} onRetry={refetch} />}
         {currentDevice && (
-          <Card className="py-1">
+          <Card>
             <DeviceRow device={currentDevice} />
           </Card>
         )}
@@ -65,11 +65,11 @@ export function MyDevicesScreen(): ReactElement {
                   key={device.id}
                   device={device}
                   trailing={
-                    <Button
-                      variant="danger"
-                      isCompact
-                      label={t('signOut.action')}
-                      accessibilityLabel={t('devices.signOutLabel', { label: device.label })}
+                    <IconButton
+                      icon="log-out-outline"
+                      variant="filled"
+                      color="danger"
+                      label={t('devices.signOutLabel', { label: device.label })}
                       onPress={() => setSelectedDevice(device)}
                     />
                   }

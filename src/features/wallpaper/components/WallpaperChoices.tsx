@@ -63,9 +63,10 @@ export function WallpaperChoices({
   const { t } = useTranslation('wallpaper');
   const { preset, photoUri, isInherited } = editor.wallpaper;
   const hasPhoto = photoUri !== null && !isInherited;
-  const compactPresets = [...new Set([...presetNames.slice(0, COMPACT_PRESET_COUNT - 1), preset])];
   const firstPresets = presetNames.slice(0, COMPACT_PRESET_COUNT);
-  const rowPresets = firstPresets.includes(preset) ? firstPresets : compactPresets;
+  const rowPresets = firstPresets.includes(preset)
+    ? firstPresets
+    : [...firstPresets.slice(0, -1), preset];
 
   return (
     <>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Screen, ScreenHeader, ScrollContent, Section } from '@shared/components';
-import type { ScreenProps } from '@shared/navigation';
+import { type ScreenProps, useCloseScreen } from '@shared/navigation';
 import { useGroups } from '@shared/sync';
 
 import { WallpaperChoices } from '../components/WallpaperChoices';
@@ -17,6 +17,7 @@ export function WallpaperScreen({ route }: ScreenProps<'Wallpaper'>): ReactEleme
   const { groups } = useGroups();
   const groupName = groups.find(({ id }) => id === groupId)?.name;
   const editor = useWallpaperEditor(groupId);
+  useCloseScreen(!isDefault && groupName === undefined);
 
   return (
     <Screen>
