@@ -83,5 +83,5 @@ export async function createDatabaseIfMissing(
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
-  await queryServer(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  await queryServer(databaseUrl, `DROP DATABASE IF EXISTS ${name}`);
 }

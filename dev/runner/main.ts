@@ -32,8 +32,8 @@ async function startPreview(server: DevServer): Promise<string> {
     .get('/preview/app.css', async (_request, response) => {
       response.type('css').send(await compileStylesheet());
     })
-    .get('/preview/invitation-code', async (_request, response) => {
-      response.json(await findInvitationCode(server.options.databaseUrl));
+    .get('/preview/invitation', async (_request, response) => {
+      response.json({ code: await findInvitationCode(server.options.databaseUrl) });
     })
     .use(await createBundleMiddleware());
   const port = settings.previewPort;
@@ -70,6 +70,7 @@ async function startDevelopment(): Promise<void> {
 
   console.log('Building the server…');
   await buildServerBinaries(options.binaryDirectory);
+  if (servesPhone) startPhoneMetro();
   await seedOnce(options);
   const server = new DevServer({ ...options, onOutput: text => process.stdout.write(text) });
   await server.start();
@@ -77,7 +78,6 @@ async function startDevelopment(): Promise<void> {
   const previewUrl = await startPreview(server);
   console.log('Bundling the app. The first run takes a minute or two…');
   await (await fetch(`${previewUrl}/preview/app.js`)).arrayBuffer();
-  if (servesPhone) startPhoneMetro();
 
   const invitationCode = await findInvitationCode(options.databaseUrl);
   console.log('\nPorchlight is running. Sign-in codes print here. Ctrl-C stops everything.\n');

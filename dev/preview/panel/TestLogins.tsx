@@ -1,3 +1,4 @@
+import axios from 'axios';
 import type { ReactElement } from 'react';
 
 import { pendingInvitee, testLogins } from '../../testLogins';
@@ -7,7 +8,7 @@ import { usePolledValue } from './usePolledValue';
 const roleNames = { admin: 'Administrator', member: 'Member' };
 
 async function fetchInvitationCode(): Promise<string | null> {
-  return (await fetch('/preview/invitation-code')).json();
+  return (await axios.get<{ code: string | null }>('/preview/invitation')).data.code;
 }
 
 export function TestLogins({ onLaunch }: { onLaunch: (search: string) => void }): ReactElement {
