@@ -42,7 +42,7 @@ test.describe('on a wide window', () => {
 
     await page.getByRole('button', { name: 'Sign in as Rosa' }).click();
 
-    const app = page.getByTitle('Porchlight').contentFrame();
+    const app = page.frameLocator('iframe');
     await openSundayFamily(app);
     expect(await app.locator('body').evaluate(() => window.innerWidth)).toBe(390);
   });
