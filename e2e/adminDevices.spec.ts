@@ -1,5 +1,6 @@
 import { expect, Person, test } from './support';
-import { confirmSheet, getButton, getVisibleText, openAdminPanel } from './support/admin';
+import { getButton } from './support/account';
+import { confirmSheet, getVisibleText, openAdminPanel } from './support/admin';
 
 const tablet = { device: { platform: 'ios', label: 'iPad Air' } } as const;
 

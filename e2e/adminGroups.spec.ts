@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, type Person, type Schemas, test } from './support';
+import { getButton } from './support/account';
 import {
   confirmSheet,
-  getButton,
   getVisibleText,
   inviteCousins,
   openGroupInfo,

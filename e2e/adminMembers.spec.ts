@@ -1,13 +1,13 @@
 import { expect, Person, test } from './support';
+import { getButton } from './support/account';
 import {
   confirmSheet,
-  getButton,
   getVisibleText,
   inviteCousins,
   openAdminPanel,
   readInvitationCode,
   scrollUntilVisible,
-  submitInvitation,
+  submitNewInvitation,
 } from './support/admin';
 
 test('an invitation carries the chosen role, expiry and groups', async ({
@@ -23,7 +23,7 @@ test('an invitation carries the chosen role, expiry and groups', async ({
   await page.getByRole('radio', { name: 'Admin' }).click();
   await page.getByRole('radio', { name: '30 days' }).click();
   await getButton(page, 'One day less').click();
-  await submitInvitation(page, 'Inês', ' Ines.Prado@Example.org ');
+  await submitNewInvitation(page, 'Inês', ' Ines.Prado@Example.org ');
 
   await expect(getVisibleText(page, 'Expires in 29 days')).toBeVisible();
   const invitationCode = await readInvitationCode(page);
@@ -49,7 +49,7 @@ test('a contact in use is refused beside its field', async ({ admin, openApp }) 
   const page = await openApp(admin);
   await openAdminPanel(page, 'Members');
   await getButton(page, 'Invite').click();
-  await submitInvitation(page, 'Twin', admin.contact);
+  await submitNewInvitation(page, 'Twin', admin.contact);
 
   await expect(page.getByRole('alert')).toContainText('Someone here already uses');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Twin');

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { getButton, openAdminPanel, readInvitationCode, submitInvitation } from './support/admin';
+import { enterReceivedCode, getButton, submitInvitation } from './support/account';
+import { openAdminPanel, readInvitationCode, submitNewInvitation } from './support/admin';
 import { getBubble, openChat, sendText } from './support/chat';
 
 test('a family starts from an empty database and `porchlight invite`, using only the screens', async ({
@@ -10,12 +11,8 @@ test('a family starts from an empty database and `porchlight invite`, using only
 }) => {
   async function joinWithInvitation(code: string, contact: string): Promise<Page> {
     const page = await openApp();
-    await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
-    await page.getByRole('textbox', { name: 'Phone number or e-mail' }).fill(contact);
-    await getButton(page, 'Continue').click();
-    const codeField = page.getByRole('textbox', { name: '6-digit code' });
-    await expect(codeField).toBeAttached();
-    await codeField.fill(await server.readSignInCode(contact));
+    await submitInvitation(page, code, contact);
+    await enterReceivedCode(page, server, contact);
     await getButton(page, 'Skip').click();
     return page;
   }
@@ -25,7 +22,7 @@ test('a family starts from an empty database and `porchlight invite`, using only
 
   await openAdminPanel(elena, 'Members');
   await getButton(elena, 'Invite').click();
-  await submitInvitation(elena, 'Rosa', 'rosa@example.com');
+  await submitNewInvitation(elena, 'Rosa', 'rosa@example.com');
   const rosa = await joinWithInvitation(await readInvitationCode(elena), 'rosa@example.com');
   await getButton(elena, 'Back').click();
 

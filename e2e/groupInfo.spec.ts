@@ -1,11 +1,6 @@
 import { expect, test } from './support';
-import {
-  confirmSheet,
-  getButton,
-  getVisibleText,
-  openGroupInfo,
-  scrollUntilVisible,
-} from './support/admin';
+import { getButton } from './support/account';
+import { confirmSheet, getVisibleText, openGroupInfo, scrollUntilVisible } from './support/admin';
 
 test('a member sees names, but no contacts and no Group settings', async ({
   admin,

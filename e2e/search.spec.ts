@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getSeedAssetPath, test } from './support';
-import { getButton, getVisibleText, scrollUntilVisible } from './support/admin';
+import { getButton } from './support/account';
+import { getVisibleText, scrollUntilVisible } from './support/admin';
 import { formatNumberedText, getBubble, openChat, sendNumberedTexts } from './support/chat';
 
 async function searchFromChats(page: Page, query: string): Promise<void> {

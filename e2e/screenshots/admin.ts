@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { expect, Person, scene, seededScene } from '../support';
+import { getButton } from '../support/account';
 import {
   confirmSheet,
-  getButton,
   getVisibleText,
   inviteCousins,
   openAdminPanel,
   openGroupSettings,
   scrollUntilVisible,
-  submitInvitation,
+  submitNewInvitation,
 } from '../support/admin';
 import type { SceneFixtures } from '../support/scenes';
 
@@ -56,11 +56,11 @@ seededScene('invitation', async ({ family, openApp, capture }) => {
   await page.getByRole('checkbox', { name: 'Sunday Family' }).click();
   await capture(page, 'invitation-form');
 
-  await submitInvitation(page, 'Inês', family.theo.contact);
+  await submitNewInvitation(page, 'Inês', family.theo.contact);
   await expect(getVisibleText(page, 'already uses')).toBeVisible();
   await capture(page, 'invitation-form-error');
 
-  await submitInvitation(page, 'Inês', 'ines@example.com');
+  await submitNewInvitation(page, 'Inês', 'ines@example.com');
   await expect(getButton(page, 'Share')).toBeVisible();
   await capture(page, 'invitation');
   await getButton(page, 'Create a new code').click();

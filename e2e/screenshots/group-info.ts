@@ -1,7 +1,7 @@
 import { expect, scene, seededScene } from '../support';
+import { getButton } from '../support/account';
 import {
   confirmSheet,
-  getButton,
   getVisibleText,
   inviteCousins,
   openGroupInfo,

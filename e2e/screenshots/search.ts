@@ -1,5 +1,6 @@
 import { expect, seededScene } from '../support';
-import { getButton, getVisibleText } from '../support/admin';
+import { getButton } from '../support/account';
+import { getVisibleText } from '../support/admin';
 
 seededScene('search', async ({ family, openApp, capture }) => {
   const page = await openApp(family.elena);

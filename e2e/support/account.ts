@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DevApi } from '../../dev/api/DevApi';
 
-export function getButton(scope: Page | Locator, name: string): Locator {
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 

@@ -1,11 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Person } from '../../dev/api/Person';
-
-/** Locates a button by its whole name, or by a pattern. */
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './account';
 
 /** Ignores the screens that the current one covers. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
@@ -38,7 +34,11 @@ export async function confirmSheet(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-export async function submitInvitation(page: Page, name: string, contact: string): Promise<void> {
+export async function submitNewInvitation(
+  page: Page,
+  name: string,
+  contact: string,
+): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('textbox', { name: 'Phone number or e-mail' }).fill(contact);
   await getButton(page, 'Create invitation').click();

@@ -41,7 +41,14 @@ function createCells({ key, title, titleTrailing, rows }: CardSection): Cell[] {
   return [{ key, type: 'label', content: label }, ...rowCells];
 }
 
-function renderCell({ item }: ListRenderItemInfo<Cell>): ReactElement {
+function renderCell({ item, target }: ListRenderItemInfo<Cell>): ReactElement {
+  if (target === 'StickyHeader') {
+    return (
+      <View aria-hidden className="bg-background px-5">
+        {item.content}
+      </View>
+    );
+  }
   return <View className={item.className}>{item.content}</View>;
 }
 
@@ -51,6 +58,8 @@ interface CardListProps {
   footer?: ReactElement | null;
   /** Shown when no section has a row. */
   emptyState?: ReactElement | null;
+  /** Keeps a section's label at the top while its rows scroll, for labels with column headings. */
+  hasStickyLabels?: boolean;
   onEndReached?: () => void;
 }
 
@@ -60,11 +69,15 @@ export function CardList({
   header,
   footer,
   emptyState,
+  hasStickyLabels = false,
   onEndReached,
 }: CardListProps): ReactElement {
+  const cells = sections.flatMap(createCells);
+  const labelIndices = cells.flatMap((cell, index) => (cell.type === 'label' ? [index] : []));
   return (
     <FlashList
-      data={sections.flatMap(createCells)}
+      data={cells}
+      stickyHeaderIndices={hasStickyLabels ? labelIndices : undefined}
       renderItem={renderCell}
       keyExtractor={cell => cell.key}
       getItemType={cell => cell.type}

@@ -88,6 +88,7 @@ function GroupSettings({ savedGroup }: { savedGroup: AdminGroup }): ReactElement
     <>
       <NameFilter itemCount={group.members.length} value={filterText} onChange={setFilterText} />
       <CardList
+        hasStickyLabels
         header={
           isFiltering ? null : (
             <GroupRules group={group} onChange={rules => submitChange({ rules })} />

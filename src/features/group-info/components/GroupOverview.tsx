@@ -10,6 +10,7 @@ import { useIsAdministrator } from '@shared/session';
 
 import { describeRules } from '../services/describeRules';
 import { MuteRow } from './MuteRow';
+import { RuleRow } from './RuleRow';
 
 /** Everything above the member list. */
 export function GroupOverview({ group }: { group: Group }): ReactElement {
@@ -43,8 +44,8 @@ export function GroupOverview({ group }: { group: Group }): ReactElement {
       </Card>
       <Section title={t('rules.title')}>
         <Card>
-          {describeRules(group).map(({ icon, ...rule }) => (
-            <ListRow key={icon} {...rule} leading={<IconTile icon={icon} tone="neutral" />} />
+          {describeRules(group).map(rule => (
+            <RuleRow key={rule.icon} {...rule} />
           ))}
         </Card>
       </Section>

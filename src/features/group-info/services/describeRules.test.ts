@@ -21,7 +21,7 @@ test('describes the default rules', () => {
     'Everyone can post',
     'Text, photos, videos and PDFs can be sent',
     'Media is kept forever',
-    'You can view media, but not save it',
+    'You can view but not save media',
   ]);
 });
 

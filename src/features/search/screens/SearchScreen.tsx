@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Group } from '@shared/api';
 import {
@@ -47,11 +48,11 @@ function SearchStatus({ search, hasInput, group }: SearchStatusProps): ReactElem
     return <EmptyState icon="search" title={t('promptTitle')} message={message} />;
   }
   if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (results === undefined) return <ListSkeleton rowCount={4} />;
+  if (results === undefined || query.isPlaceholderData) return <ListSkeleton rowCount={4} />;
   return (
     <EmptyState
       icon="search"
-      tone="neutral"
+
       title={t('emptyTitle')}
       message={t('emptyMessage', { query: matchedText })}
     />
@@ -77,13 +78,15 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   return (
     <Screen>
       <ScreenHeader>
-        <SearchField
-          autoFocus
-          label={group ? t('labelInGroup', { group: group.name }) : t('label')}
-          maxLength={MAX_QUERY_LENGTH}
-          value={inputText}
-          onChangeText={setInputText}
-        />
+        <View className="py-1.5 pr-2">
+          <SearchField
+            autoFocus
+            label={group ? t('labelInGroup', { group: group.name }) : t('label')}
+            maxLength={MAX_QUERY_LENGTH}
+            value={inputText}
+            onChangeText={setInputText}
+          />
+        </View>
       </ScreenHeader>
       {/* The key starts each query's results at the top. */}
       <CardList
