@@ -5,18 +5,28 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"porchlight/server/internal/clock"
 	"porchlight/server/internal/database"
+	"porchlight/server/internal/realtime"
+	"porchlight/server/internal/users"
 )
 
-// openMigratedDatabase lets a command run before the first `serve`, or beside a running one.
-func openMigratedDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+// openDatabase returns a pool once prepareSchema, which migrates or checks the schema, has succeeded.
+func openDatabase(
+	ctx context.Context, databaseURL string, prepareSchema func(context.Context, *pgxpool.Pool) error,
+) (*pgxpool.Pool, error) {
 	pool, err := database.Open(ctx, databaseURL)
 	if err != nil {
 		return nil, err
 	}
-	if err := database.Migrate(ctx, pool); err != nil {
+	if err := prepareSchema(ctx, pool); err != nil {
 		pool.Close()
 		return nil, err
 	}
 	return pool, nil
+}
+
+// newUserService has a hub without sockets, so open apps see a change when they next load it.
+func newUserService(pool *pgxpool.Pool) *users.Service {
+	return &users.Service{Pool: pool, Clock: clock.System{}, Hub: realtime.NewHub()}
 }

@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/urfave/cli/v3"
@@ -10,9 +9,8 @@ import (
 	"porchlight/server/api"
 	"porchlight/server/internal/clock"
 	"porchlight/server/internal/config"
+	"porchlight/server/internal/database"
 	"porchlight/server/internal/invitations"
-	"porchlight/server/internal/realtime"
-	"porchlight/server/internal/users"
 )
 
 const defaultExpiryDays = 7
@@ -27,10 +25,7 @@ func newInviteCommand(environment config.Environment) *cli.Command {
 			&cli.StringFlag{Name: "role", Usage: "member or admin", Value: string(api.RoleMember)},
 			&cli.IntFlag{Name: "expires-in-days", Usage: "1 to 30", Value: defaultExpiryDays},
 		},
-		Action: func(ctx context.Context, command *cli.Command) error {
-			if command.Args().Present() {
-				return fmt.Errorf("unexpected argument %q; quote a value that contains spaces", command.Args().First())
-			}
+		Action: refuseExtraArguments(func(ctx context.Context, command *cli.Command) error {
 			invitation, err := createInvitation(ctx, environment, api.NewInvitation{
 				DisplayName:   command.String("name"),
 				Contact:       command.String("contact"),
@@ -40,11 +35,10 @@ func newInviteCommand(environment config.Environment) *cli.Command {
 			if err != nil {
 				return err
 			}
-			_, err = fmt.Fprintf(command.Root().Writer, "Invited %s (%s) as %s.\nCode: %s\nLink: %s\nExpires: %s\n",
+			return printResult(command, "Invited %s (%s) as %s.\nCode: %s\nLink: %s\nExpires: %s\n",
 				invitation.DisplayName, invitation.Contact, invitation.Role,
 				invitation.Code, invitation.InvitationURL, invitation.ExpiresAt.Format(time.RFC3339))
-			return err
-		},
+		}),
 	}
 }
 
@@ -57,18 +51,17 @@ func createInvitation(ctx context.Context, environment config.Environment, reque
 	if err != nil {
 		return api.Invitation{}, err
 	}
-	pool, err := openMigratedDatabase(ctx, configuration.DatabaseURL)
+	pool, err := openDatabase(ctx, configuration.DatabaseURL, database.Migrate)
 	if err != nil {
 		return api.Invitation{}, err
 	}
 	defer pool.Close()
-	// This process has no sockets; open apps see the invitation when they next load the list.
-	hub := realtime.NewHub()
+	userService := newUserService(pool)
 	service := invitations.Service{
 		Pool:       pool,
 		Clock:      clock.System{},
-		Hub:        hub,
-		Users:      &users.Service{Pool: pool, Clock: clock.System{}, Hub: hub},
+		Hub:        userService.Hub,
+		Users:      userService,
 		PublicURL:  configuration.PublicURL,
 		CanSendSMS: smsConfiguration.WebhookURL != "",
 	}

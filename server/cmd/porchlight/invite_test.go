@@ -1,7 +1,6 @@
 package main
 
 import (
-	"bytes"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -13,11 +12,8 @@ import (
 
 func runInvite(t *testing.T, databaseURL string, arguments ...string) (string, error) {
 	t.Helper()
-	var output bytes.Buffer
-	command := newRootCommand(config.Environment{"DATABASE_URL": databaseURL, "PUBLIC_URL": "https://chat.example.org/"})
-	command.Writer = &output
-	err := command.Run(t.Context(), append([]string{"porchlight", "invite", "--name", "Ana"}, arguments...))
-	return output.String(), err
+	environment := config.Environment{"DATABASE_URL": databaseURL, "PUBLIC_URL": "https://chat.example.org/"}
+	return runCommand(t, environment, append([]string{"invite", "--name", "Ana"}, arguments...)...)
 }
 
 func TestInvitePrintsACodeAndALinkOnAnEmptyDatabase(t *testing.T) {

@@ -51,6 +51,10 @@ func (s *Service) RequestCode(ctx context.Context, request api.SignInCodeRequest
 		if err != nil {
 			return err
 		}
+		if state.hasIssuedCode() {
+			// The app asks for a code before it shows the field for the operator's one.
+			return nil
+		}
 		if found.invitation != nil && !state.Deliverable {
 			// The invited person first chose "Sign in", which sent nothing to wait for.
 			state.clearRequest()

@@ -123,6 +123,12 @@ func (p Production) Validate() error {
 	return errors.Join(p.Server.Validate(), p.SMTP.Validate(), p.SMS.Validate())
 }
 
+// Storage is the configuration of commands that use the database and the media directory.
+type Storage struct {
+	Database
+	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
+}
+
 // Environment maps variable names to values.
 type Environment map[string]string
 

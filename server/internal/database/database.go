@@ -25,7 +25,7 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	}
-	poolConfig.AfterConnect = scanTimestampsAsUTC
+	poolConfig.AfterConnect = prepareConnection
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -37,7 +37,12 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+// prepareConnection refuses any encoding but UTF8, because the others reject emoji or count lengths
+// in bytes. It also makes timestamps scan as UTC.
+func prepareConnection(_ context.Context, connection *pgx.Conn) error {
+	if encoding := connection.PgConn().ParameterStatus("server_encoding"); encoding != "UTF8" {
+		return fmt.Errorf("database encoding is %s; create the database with `createdb --encoding UTF8 --template template0`", encoding)
+	}
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

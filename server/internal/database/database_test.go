@@ -54,6 +54,13 @@ func TestSchemaNewerThanTheBinaryIsRefused(t *testing.T) {
 	assert.ErrorContains(t, database.Migrate(t.Context(), pool), "schema version 9999 is newer")
 }
 
+func TestEncodingOtherThanUTF8IsRefused(t *testing.T) {
+	t.Parallel()
+	_, err := database.Open(t.Context(), databasetest.NewLatin1URL(t))
+
+	assert.ErrorContains(t, err, "database encoding is LATIN1")
+}
+
 func TestSecondInstanceIsRefused(t *testing.T) {
 	t.Parallel()
 	pool := databasetest.NewPool(t)

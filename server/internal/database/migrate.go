@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 
@@ -16,8 +17,15 @@ import (
 )
 
 // Migrate applies the pending schema and job queue migrations. It refuses a database that a newer
-// binary has migrated. Concurrent calls run one after the other.
+// binary has migrated, or that holds an unfinished restore. Concurrent calls run one after the other.
 func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
+	if _, _, err := ReadSchemaVersions(ctx, pool); err != nil {
+		return err
+	}
+	return applyMigrations(ctx, pool)
+}
+
+func applyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
 	lockConnection, err := pgx.ConnectConfig(ctx, pool.Config().ConnConfig)
 	if err != nil {
 		return fmt.Errorf("connect for the migration lock: %w", err)
@@ -39,14 +47,6 @@ func migrateSchema(ctx context.Context, pool *pgxpool.Pool) error {
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}
-	databaseVersion, binaryVersion, err := provider.GetVersions(ctx)
-	if err != nil {
-		return fmt.Errorf("read schema version: %w", err)
-	}
-	if databaseVersion > binaryVersion {
-		return fmt.Errorf("database schema version %d is newer than version %d of this binary; install a newer release",
-			databaseVersion, binaryVersion)
-	}
 	if _, err := provider.Up(ctx); err != nil {
 		return fmt.Errorf("migrate schema: %w", err)
 	}
@@ -60,6 +60,19 @@ func migrateJobQueue(ctx context.Context, pool *pgxpool.Pool) error {
 	}
 	if _, err := migrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
 		return fmt.Errorf("migrate job queue: %w", err)
+	}
+	return nil
+}
+
+// RequireCreatePrivilege fails when the role could not apply a migration.
+func RequireCreatePrivilege(ctx context.Context, pool *pgxpool.Pool) error {
+	var canCreate bool
+	const query = "SELECT coalesce(has_schema_privilege(current_schema(), 'CREATE'), false)"
+	if err := pool.QueryRow(ctx, query).Scan(&canCreate); err != nil {
+		return fmt.Errorf("read schema privileges: %w", err)
+	}
+	if !canCreate {
+		return errors.New("the role of DATABASE_URL cannot create tables; make it the owner of the database")
 	}
 	return nil
 }

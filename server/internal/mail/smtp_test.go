@@ -35,6 +35,17 @@ func TestStartTLSNeverFallsBackToPlainText(t *testing.T) {
 	assert.Empty(t, server.Messages)
 }
 
+func TestUntrustedCertificateIsRefused(t *testing.T) {
+	t.Parallel()
+	for _, security := range []string{"starttls", "tls"} {
+		server := mailtest.StartServerWithSecurity(t, security)
+
+		err := mail.SMTPSender{Config: server.Config}.SendMail(t.Context(), message)
+
+		assert.ErrorContains(t, err, "failed to verify certificate", security)
+	}
+}
+
 func TestWrongPasswordIsNamedAsTheCause(t *testing.T) {
 	t.Parallel()
 	server := mailtest.StartServer(t)

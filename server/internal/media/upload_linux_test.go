@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"porchlight/server/internal/app/apptest"
+	"porchlight/server/internal/media/mediatest"
 )
 
 // BenchmarkFourSimultaneousUploads reports how far four 100 MB uploads raise the peak resident
@@ -29,7 +30,7 @@ func BenchmarkFourSimultaneousUploads(b *testing.B) {
 		var uploads sync.WaitGroup
 		for range uploadCount {
 			uploads.Go(func() {
-				upload := apptest.Upload{GroupID: groupID, Content: openLargeVideo(sizeBytes)}
+				upload := apptest.Upload{GroupID: groupID, Content: mediatest.OpenLargeVideo(sizeBytes)}
 				admin.Send(admin.NewUploadRequest(upload)).RequireStatus(201)
 			})
 		}

@@ -96,7 +96,7 @@ func TestUploadRefusesAnOversizedThumbnail(t *testing.T) {
 
 func TestUploadAcceptsAVideoOfExactly100MB(t *testing.T) {
 	f := startFixture(t)
-	uploaded := apptest.Decode[api.Media](f.sender.Send(f.newUploadRequest(openLargeVideo(100<<20))), 201)
+	uploaded := apptest.Decode[api.Media](f.sender.Send(f.newUploadRequest(mediatest.OpenLargeVideo(100<<20))), 201)
 	require.EqualValues(t, 104_857_600, uploaded.SizeBytes)
 }
 
@@ -106,8 +106,8 @@ func TestUploadRefusesAFileAndStoresNothing(t *testing.T) {
 		expectedStatus int
 		expectedCode   api.ErrorCode
 	}{
-		"video over 100 MB":    {openLargeVideo(100<<20 + 1), 413, "media_too_large"},
-		"PDF of 30 MB":         {padContent(mediatest.NewPDF(1), 30<<20), 413, "media_too_large"},
+		"video over 100 MB":    {mediatest.OpenLargeVideo(100<<20 + 1), 413, "media_too_large"},
+		"PDF of 30 MB":         {mediatest.PadContent(mediatest.NewPDF(1), 30<<20), 413, "media_too_large"},
 		"video over 5 minutes": {bytes.NewReader(mediatest.Video{Milliseconds: 301_000}.Encode()), 422, "media_too_long"},
 		"damaged photo":        {bytes.NewReader(mediatest.NewJPEG(t, 64, 48)[:300]), 422, "media_invalid"},
 		"empty file":           {strings.NewReader(""), 422, "media_invalid"},

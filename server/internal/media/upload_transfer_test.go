@@ -16,6 +16,7 @@ import (
 
 	"porchlight/server/internal/app/apptest"
 	"porchlight/server/internal/media/filestore"
+	"porchlight/server/internal/media/mediatest"
 )
 
 // callbackReader is an empty reader that runs its function when a transfer reaches it.
@@ -53,7 +54,7 @@ func (f fixture) newPausedUpload(action func() error) *http.Request {
 		close(created)
 		return file
 	})
-	video := openLargeVideo(1 << 20)
+	video := mediatest.OpenLargeVideo(1 << 20)
 	return f.newUploadRequest(io.MultiReader(io.LimitReader(video, 512<<10), callbackReader(func() error {
 		<-created
 		return action()
@@ -75,7 +76,7 @@ func TestUploadLeavesTheConnectionReusable(t *testing.T) {
 	for range 3 {
 		request := f.newUploadRequest(bytes.NewReader(f.photo))
 		// The multipart reader stops at the closing boundary and leaves this epilogue unread.
-		request.Body = io.NopCloser(io.MultiReader(request.Body, padContent(nil, 16<<10)))
+		request.Body = io.NopCloser(io.MultiReader(request.Body, mediatest.PadContent(nil, 16<<10)))
 		require.NoError(t, request.Write(connection))
 
 		response, err := http.ReadResponse(responses, request)
@@ -99,7 +100,7 @@ func TestUploadChecksThePostingPolicyBeforeTheFileArrives(t *testing.T) {
 func TestUploadRefusalReachesAClientThatReadsOnlyAfterSending(t *testing.T) {
 	f := startFixture(t)
 	f.admin.UpdateGroup(f.groupID, apptest.Object{"postingPolicy": "admins"})
-	request := f.newUploadRequest(openLargeVideo(30 << 20))
+	request := f.newUploadRequest(mediatest.OpenLargeVideo(30 << 20))
 	connection := f.dialServer(t)
 
 	require.NoError(t, request.Write(connection))

@@ -65,7 +65,13 @@ func (l *Login) Verify(code string) *Response {
 // SignIn completes the sign-in and returns a client for the new device.
 func (l *Login) SignIn() *Client {
 	l.server.t.Helper()
-	session := Decode[api.Session](l.Verify(l.ReceiveCode()), http.StatusOK)
+	return l.SignInWithCode(l.ReceiveCode())
+}
+
+// SignInWithCode is SignIn for a code that the test already has.
+func (l *Login) SignInWithCode(code string) *Client {
+	l.server.t.Helper()
+	session := Decode[api.Session](l.Verify(code), http.StatusOK)
 	return &Client{
 		server: l.server, Token: session.Token, UserID: session.User.ID, DeviceID: session.Device.ID,
 		Contact: session.User.Contact,

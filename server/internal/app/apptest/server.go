@@ -17,6 +17,7 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/app"
+	"porchlight/server/internal/clock"
 	"porchlight/server/internal/clock/clocktest"
 	"porchlight/server/internal/config"
 	"porchlight/server/internal/database/databasetest"
@@ -92,6 +93,15 @@ func StartServerOnPool(t testing.TB, pool *pgxpool.Pool, options ...Option) *Ser
 	})
 	return server
 }
+
+// AttachServer returns a Server for a process that listens on serverURL. Only the clients work, and
+// with a pool also the functions that create users.
+func AttachServer(t testing.TB, serverURL string, pool *pgxpool.Pool) *Server {
+	return &Server{URL: serverURL, Pool: pool, Clock: clocktest.NewRunning(), t: t}
+}
+
+// UseSystemTime is an Option for tests in which another component reads the system clock.
+func UseSystemTime(dependencies *app.Dependencies) { dependencies.Clock = clock.System{} }
 
 // ReadLogs returns everything that the server has logged.
 func (s *Server) ReadLogs() string { return s.logs.String() }

@@ -23,12 +23,16 @@ import (
 
 const defaultServerURL = "postgres://postgres:postgres@127.0.0.1:5432/postgres"
 
+// emptyTemplate selects the C locale, which knows no letter beyond ASCII, so that no test passes
+// only because of the cluster's locale.
+const emptyTemplate = "template0 ENCODING 'UTF8' LOCALE 'C'"
+
 // templateName is set by Run. The template is migrated once per test binary.
 var templateName string
 
 var createTemplate = sync.OnceValue(func() error {
 	ctx := context.Background()
-	if err := executeOnServer("CREATE DATABASE " + templateName); err != nil {
+	if err := executeOnServer("CREATE DATABASE " + templateName + " TEMPLATE " + emptyTemplate); err != nil {
 		return err
 	}
 	templateURL, err := buildURL(templateName)
@@ -110,7 +114,13 @@ func NewURL(t testing.TB) string {
 // NewEmptyURL returns the URL of a new database without tables.
 func NewEmptyURL(t testing.TB) string {
 	t.Helper()
-	return createDisposableDatabase(t, "template0")
+	return createDisposableDatabase(t, emptyTemplate)
+}
+
+// NewLatin1URL returns the URL of a new database without tables whose encoding is LATIN1.
+func NewLatin1URL(t testing.TB) string {
+	t.Helper()
+	return createDisposableDatabase(t, "template0 ENCODING 'LATIN1' LOCALE 'C'")
 }
 
 func takeReusableName() string {

@@ -2,9 +2,13 @@
 package mailtest
 
 import (
+	"crypto/tls"
+	"encoding/pem"
 	"fmt"
 	"io"
 	"net"
+	"net/http/httptest"
+	"strconv"
 	"testing"
 
 	"github.com/emersion/go-sasl"
@@ -29,15 +33,23 @@ type Message struct {
 	Data      string
 }
 
-// Server is an SMTP server without TLS that requires authentication.
+// Server is an SMTP server that requires authentication.
 type Server struct {
 	// Config is the configuration that delivers to this server.
 	Config   config.SMTP
 	Messages chan Message
+	// CertificatePEM is the self-signed certificate of a server with TLS.
+	CertificatePEM []byte
 }
 
-// StartServer starts a server and stops it at the end of the test.
+// StartServer starts a server without TLS and stops it at the end of the test.
 func StartServer(t testing.TB) *Server {
+	t.Helper()
+	return StartServerWithSecurity(t, config.SMTPSecurityNone)
+}
+
+// StartServerWithSecurity is StartServer for a value of SMTP_SECURITY.
+func StartServerWithSecurity(t testing.TB, security string) *Server {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
@@ -45,17 +57,41 @@ func StartServer(t testing.TB) *Server {
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &session{messages: messages}, nil
 	}))
-	smtpServer.AllowInsecureAuth = true
+	var certificatePEM []byte
+	if security == config.SMTPSecurityNone {
+		smtpServer.AllowInsecureAuth = true
+	} else {
+		smtpServer.TLSConfig, certificatePEM = loadLoopbackCertificate()
+	}
+	if security == config.SMTPSecurityTLS {
+		listener = tls.NewListener(listener, smtpServer.TLSConfig)
+	}
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = smtpServer.Close() })
-	return &Server{Messages: messages, Config: config.SMTP{
+	return &Server{Messages: messages, CertificatePEM: certificatePEM, Config: config.SMTP{
 		Host:     "127.0.0.1",
 		Port:     listener.Addr().(*net.TCPAddr).Port,
-		Security: config.SMTPSecurityNone,
+		Security: security,
 		Username: username,
 		Password: password,
 		From:     "Porchlight <porchlight@example.org>",
 	}}
+}
+
+// BuildEnvironment returns the SMTP_* variables that deliver to this server.
+func (s *Server) BuildEnvironment() config.Environment {
+	return config.Environment{
+		"SMTP_HOST": s.Config.Host, "SMTP_PORT": strconv.Itoa(s.Config.Port), "SMTP_SECURITY": s.Config.Security,
+		"SMTP_USERNAME": s.Config.Username, "SMTP_PASSWORD": s.Config.Password, "SMTP_FROM": s.Config.From,
+	}
+}
+
+// loadLoopbackCertificate returns the certificate of httptest, which is valid for 127.0.0.1.
+func loadLoopbackCertificate() (*tls.Config, []byte) {
+	server := httptest.NewTLSServer(nil)
+	defer server.Close()
+	certificatePEM := pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: server.Certificate().Raw})
+	return &tls.Config{Certificates: server.TLS.Certificates}, certificatePEM
 }
 
 type session struct {

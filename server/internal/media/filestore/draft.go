@@ -77,14 +77,7 @@ func (d *Draft) Persist(now time.Time) error {
 			return fmt.Errorf("rename media file: %w", err)
 		}
 	}
-	directory, err := os.Open(d.store.directory)
-	if err != nil {
-		return fmt.Errorf("open media directory: %w", err)
-	}
-	if err := errors.Join(directory.Sync(), directory.Close()); err != nil {
-		return fmt.Errorf("sync media directory: %w", err)
-	}
-	return nil
+	return d.store.SyncDirectory()
 }
 
 // Keep records that a committed row refers to the persisted files.

@@ -70,6 +70,43 @@ func (s *Store) OpenFile(name string) (*os.File, error) {
 	return os.Open(s.getPath(name))
 }
 
+// GetFileSize returns the size of a stored file in bytes.
+func (s *Store) GetFileSize(name string) (int64, error) {
+	information, err := os.Stat(s.getPath(name))
+	if err != nil {
+		return 0, err
+	}
+	return information.Size(), nil
+}
+
+// ImportFile stores content under a name that another Store gave it. SyncDirectory makes it durable.
+func (s *Store) ImportFile(name string, content io.Reader) error {
+	if !ownedNamePattern.MatchString(name) {
+		return fmt.Errorf("%q is not the name of a media file", name)
+	}
+	file, err := s.CreateFile(s.getPath(name))
+	if err != nil {
+		return fmt.Errorf("create media file: %w", err)
+	}
+	_, err = io.Copy(file, content)
+	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
+		return fmt.Errorf("write media file %s: %w", name, err)
+	}
+	return nil
+}
+
+// SyncDirectory makes the names of new and renamed files survive a power failure.
+func (s *Store) SyncDirectory() error {
+	directory, err := os.Open(s.directory)
+	if err != nil {
+		return fmt.Errorf("open media directory: %w", err)
+	}
+	if err := errors.Join(directory.Sync(), directory.Close()); err != nil {
+		return fmt.Errorf("sync media directory: %w", err)
+	}
+	return nil
+}
+
 // RemoveFiles removes the file and the thumbnail of each storage key. Call it after the commit
 // that made them unreachable. A failure is logged, and a later sweep retries it.
 func (s *Store) RemoveFiles(storageKeys ...string) {
@@ -81,6 +118,11 @@ func (s *Store) RemoveFiles(storageKeys ...string) {
 
 // RemoveThumbnail removes only the thumbnail, under the same terms as RemoveFiles.
 func (s *Store) RemoveThumbnail(storageKey string) { s.removeFile(GetThumbnailName(storageKey)) }
+
+// RemoveAllFiles removes every file whose name the server chose.
+func (s *Store) RemoveAllFiles() error {
+	return s.Sweep(nil, time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC))
+}
 
 // Sweep removes the partial files that a crash left, and the files that are not in
 // referencedNames and were last modified at or before cutoff. It skips this Store's open drafts,

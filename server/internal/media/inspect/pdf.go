@@ -3,6 +3,7 @@ package inspect
 import (
 	"context"
 	"io"
+	"runtime/metrics"
 	"time"
 
 	"github.com/pdfcpu/pdfcpu/pkg/pdfcpu"
@@ -15,6 +16,9 @@ const (
 	maxPDFDecodeBytes = 8 << 20
 	// maxPDFIndexBytes limits the index of one object stream. It fits 20,000 objects.
 	maxPDFIndexBytes = 256 << 10
+
+	maxPDFHeapGrowthBytes = 192 << 20
+	heapSampleInterval    = 5 * time.Millisecond
 )
 
 // CountPDFPages returns nil for a document that is encrypted, damaged or too costly to parse.
@@ -28,7 +32,29 @@ func (i *Inspector) CountPDFPages(ctx context.Context, file *io.SectionReader) (
 
 	ctx, cancel := context.WithTimeout(ctx, pdfParseTimeout)
 	defer cancel()
+	go cancelAboveHeapSize(ctx, cancel, readHeapBytes()+maxPDFHeapGrowthBytes)
 	return readPageCount(ctx, file), nil
+}
+
+// cancelAboveHeapSize bounds what pdfcpu's limits leave open: they apply to one object at a time,
+// and to 1 GiB in total. The heap is shared, so other work can at worst cost a document its page count.
+func cancelAboveHeapSize(ctx context.Context, cancel context.CancelFunc, maxHeapBytes uint64) {
+	defer cancel()
+	ticker := time.NewTicker(heapSampleInterval)
+	defer ticker.Stop()
+	for readHeapBytes() <= maxHeapBytes {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+		}
+	}
+}
+
+func readHeapBytes() uint64 {
+	samples := []metrics.Sample{{Name: "/memory/classes/heap/objects:bytes"}}
+	metrics.Read(samples)
+	return samples[0].Value.Uint64()
 }
 
 func readPageCount(ctx context.Context, file io.ReadSeeker) (pageCount *int) {

@@ -21,3 +21,6 @@ UPDATE sign_in_states SET code_hash = NULL, deliverable = false WHERE contact = 
 
 -- name: DeleteIdleSignInStates :exec
 DELETE FROM sign_in_states WHERE updated_at <= @idle_since;
+
+-- name: DeleteSignInStates :exec
+DELETE FROM sign_in_states WHERE contact = ANY(@contacts::text[]);

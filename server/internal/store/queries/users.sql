@@ -29,3 +29,8 @@ SELECT EXISTS (SELECT FROM users WHERE role = 'admin' AND status = 'active');
 
 -- name: HasUserSignedIn :one
 SELECT EXISTS (SELECT FROM devices WHERE user_id = @user_id);
+
+-- name: UpdateUserContact :one
+UPDATE users SET contact = @contact, email_reminders = email_reminders AND @is_email::boolean
+WHERE id = @id
+RETURNING *;
