@@ -46,7 +46,7 @@ function TabButton({ name, isFocused, hasDot, onPress }: TabButtonProps): ReactE
             color={color}
           />
           {hasDot && (
-            <View className="absolute -right-1 -top-0.5 size-3 rounded-full border-2 border-tab-bar bg-warning" />
+            <View className="absolute -right-1 -top-0.5 size-3 rounded-full border-2 border-tab-bar bg-attention" />
           )}
         </View>
         <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.5}>

@@ -27,7 +27,12 @@ export function MessagePreview({
   return (
     <View className="flex-row items-center gap-1">
       {prefix !== undefined && (
-        <Text variant="secondary" color={prefixColor} numberOfLines={1} className="max-w-[45%]">
+        <Text
+          variant="secondary"
+          color={prefixColor}
+          numberOfLines={1}
+          className="max-w-[45%] shrink-0"
+        >
           {prefix}
         </Text>
       )}

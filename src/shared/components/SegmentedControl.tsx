@@ -49,7 +49,9 @@ export function SegmentedControl<Value extends string>({
               <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'textSecondary'}>
                 {segment.label}
               </Text>
-              {segment.hasDot && !isSelected && <View className="size-2 rounded-full bg-warning" />}
+              {segment.hasDot && !isSelected && (
+                <View className="size-2 rounded-full bg-attention" />
+              )}
             </View>
           </Pressable>
         );

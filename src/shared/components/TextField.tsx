@@ -21,7 +21,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClass = isFocused ? 'border-primary' : 'border-card';
+  const validBorderClass = isFocused ? 'border-primary' : 'border-fill-strong';
   return (
     <View className="gap-1.5">
       <Text variant="secondaryMedium" color="textSecondary" className="px-1">

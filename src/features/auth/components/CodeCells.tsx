@@ -57,7 +57,7 @@ export function CodeCells({ code, onChangeText, wrongCodeCount }: CodeCellsProps
             aria-hidden
             className={clsx(
               'min-h-[62px] flex-1 items-center justify-center rounded-input border-2 bg-card',
-              isFocused ? 'border-primary' : 'border-card',
+              isFocused ? 'border-primary' : 'border-fill-strong',
             )}
           >
             {isFocused ? (
