@@ -51,6 +51,7 @@ export function CodeCells({ code, onChangeText, wrongCodeCount }: CodeCellsProps
         textContentType="oneTimeCode"
         keyboardAppearance={scheme}
         rootStyle={{ gap: 8 }}
+        textInputStyle={{ color: 'transparent' }}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
