@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"io"
 	"runtime"
+	"slices"
 	"strings"
 	"testing"
 
@@ -105,6 +106,20 @@ func TestCountPDFPagesDoesNotInflateOversizedObjectStreams(t *testing.T) {
 
 	runtime.ReadMemStats(&after)
 	require.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(50<<20))
+}
+
+func TestCountPDFPagesStopsWhenManySmallObjectsFillTheHeap(t *testing.T) {
+	objects := append([]string{"<< /Type /Catalog /Pages 2 0 R >>", "<< /Type /Pages /Count 1 /Kids [3 0 R] >>", "<< /Type /Page >>"},
+		slices.Repeat([]string{"[" + strings.Repeat("<</a/b>>", 500) + "]"}, 6000)...)
+	content := mediatest.AssemblePDF(objects...)
+	runtime.GC()
+	var before, after runtime.MemStats
+	runtime.ReadMemStats(&before)
+
+	require.Nil(t, countPages(t, content))
+
+	runtime.ReadMemStats(&after)
+	require.Less(t, after.HeapSys, before.HeapSys+400<<20)
 }
 
 func FuzzCountPDFPages(f *testing.F) {
