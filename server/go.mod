@@ -27,6 +27,7 @@ require (
 	github.com/tidwall/cities v0.1.0
 	github.com/urfave/cli/v3 v3.17.1
 	github.com/wneessen/go-mail v0.8.1
+	go.uber.org/goleak v1.3.0
 	golang.org/x/image v0.49.0
 	golang.org/x/sync v0.25.0
 	golang.org/x/text v0.45.0

@@ -9,8 +9,11 @@ import (
 	"testing"
 	"time"
 
+	"github.com/coder/websocket"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"go.uber.org/goleak"
 
 	"porchlight/server/internal/app"
 	"porchlight/server/internal/app/apptest"
@@ -18,17 +21,25 @@ import (
 	"porchlight/server/internal/config"
 	"porchlight/server/internal/database/databasetest"
 	"porchlight/server/internal/inboxtest"
+	"porchlight/server/internal/media/mediatest"
 )
 
 // startServing runs app.Serve with handler and returns its address, a function that stops it, and
 // its result.
 func startServing(t *testing.T, handler http.HandlerFunc) (serverURL string, stop func(), result <-chan error) {
 	t.Helper()
+	return startServingOnPool(t, databasetest.NewPool(t), func(*app.App) http.Handler { return handler })
+}
+
+func startServingOnPool(
+	t *testing.T, pool *pgxpool.Pool, selectHandler func(*app.App) http.Handler,
+) (serverURL string, stop func(), result <-chan error) {
+	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	require.NoError(t, listener.Close())
 	serverConfig, err := config.Load[config.Server](config.Environment{
-		"DATABASE_URL":    databasetest.NewPool(t).Config().ConnString(),
+		"DATABASE_URL":    pool.Config().ConnString(),
 		"PUBLIC_URL":      "https://chat.example.org",
 		"MEDIA_DIRECTORY": t.TempDir(),
 		"LISTEN_ADDRESS":  listener.Addr().String(),
@@ -40,9 +51,9 @@ func startServing(t *testing.T, handler http.HandlerFunc) (serverURL string, sto
 	ctx, stop := context.WithCancel(t.Context())
 	listening, serveResult := make(chan struct{}), make(chan error, 1)
 	go func() {
-		serveResult <- app.Serve(ctx, dependencies, func(*app.App) http.Handler {
+		serveResult <- app.Serve(ctx, dependencies, func(server *app.App) http.Handler {
 			close(listening)
-			return handler
+			return selectHandler(server)
 		})
 	}()
 	select {
@@ -88,6 +99,26 @@ func TestShutdownFinishesTheRequestInProgress(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, <-status)
 	assert.NoError(t, <-result)
+}
+
+// This test is not parallel, because it inspects every goroutine of the process.
+func TestShutdownLeavesNoGoroutine(t *testing.T) {
+	pool := databasetest.NewPool(t)
+	earlierGoroutines := goleak.IgnoreCurrent()
+	serverURL, stop, result := startServingOnPool(t, pool, func(server *app.App) http.Handler { return server.Handler })
+	server := apptest.AttachServer(t, serverURL, pool)
+	ana := server.CreateAdmin("Ana")
+	groupID := ana.CreateGroup("Family")
+	ana.SendMedia(ana.UploadMedia(groupID, mediatest.NewPDF(1)), nil)
+	server.NewLogin(ana.Contact).RequestCode().RequireStatus(http.StatusAccepted)
+	require.NoError(t, ana.OpenSocket().Connection.CloseNow())
+	openSocket := ana.OpenSocket()
+
+	stop()
+
+	openSocket.RequireClose(websocket.StatusGoingAway)
+	require.NoError(t, <-result)
+	goleak.VerifyNone(t, earlierGoroutines)
 }
 
 func TestOversizedHeaderIsRefused(t *testing.T) {
