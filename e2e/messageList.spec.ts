@@ -212,10 +212,12 @@ test.describe('with everything read', () => {
     theo,
     openGroupChat,
   }) => {
-    const page = await openGroupChat(theo);
-    await getStableTop(getNumberedBubble(page, 200));
     const heldRequests: Route[] = [];
-    await page.route('**/messages?*', route => void heldRequests.push(route));
+    const page = await openGroupChat(theo, {
+      prepare: newPage =>
+        newPage.route(/beforeSequence=(151|101|51)\b/, route => void heldRequests.push(route)),
+    });
+    await getStableTop(getNumberedBubble(page, 200));
 
     for (const oldestNumber of [151, 101, 51]) {
       const oldestBubble = getNumberedBubble(page, oldestNumber);
@@ -223,7 +225,7 @@ test.describe('with everything read', () => {
         await scrollMessages(page, -100_000);
         await expect(oldestBubble).toBeInViewport({ timeout: 1000 });
         expect(heldRequests).toHaveLength(1);
-      }).toPass();
+      }).toPass({ timeout: 20_000 });
       const top = await getStableTop(oldestBubble);
 
       await heldRequests.pop()!.continue();

@@ -133,7 +133,7 @@ scene('a chat without messages', async ({ admin, createPerson, openApp, capture 
 
   await openChat(theoPage, group.name);
   await getComposer(theoPage).fill('Hello');
-  await expect(page.getByText('Theo is typing…')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'group info' })).toContainText('is typing…');
   await capture(page, 'typing');
 });
 
