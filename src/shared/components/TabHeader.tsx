@@ -11,8 +11,8 @@ interface TabHeaderProps {
 /** The large title of a tab's screen. */
 export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
   return (
-    <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-3">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="flex-1">
+    <View className="min-h-[68px] flex-row flex-wrap items-center gap-3 px-5 py-3">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} className="grow">
         {title}
       </Text>
       {trailing}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { AdminGroup, User } from '@shared/api';
 import { ActionRow, Avatar, Card, ListRow, Section, Sheet } from '@shared/components';
@@ -54,14 +55,16 @@ export function UserGroups({ user, groups }: { user: User; groups: AdminGroup[] 
         onClose={() => setIsChoosing(false)}
         title={t('user.addToGroup.action')}
       >
-        {otherGroups.map(group => (
-          <ListRow
-            key={group.id}
-            title={group.name}
-            leading={<Avatar kind="group" id={group.id} name={group.name} />}
-            onPress={() => confirmAddition(group)}
-          />
-        ))}
+        <View className="px-1">
+          {otherGroups.map(group => (
+            <ListRow
+              key={group.id}
+              title={group.name}
+              leading={<Avatar kind="group" id={group.id} name={group.name} />}
+              onPress={() => confirmAddition(group)}
+            />
+          ))}
+        </View>
       </Sheet>
       <ConfirmRequestSheet request={request} onClose={() => setRequest(null)} />
     </Section>
