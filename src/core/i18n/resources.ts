@@ -4,6 +4,7 @@ import chats from '@features/chats/locales/en.json';
 import conversation from '@features/conversation/locales/en.json';
 import groupInfo from '@features/group-info/locales/en.json';
 import location from '@features/location/locales/en.json';
+import media from '@features/media/locales/en.json';
 import search from '@features/search/locales/en.json';
 import settings from '@features/settings/locales/en.json';
 import wallpaper from '@features/wallpaper/locales/en.json';
@@ -19,6 +20,7 @@ export const englishResources = {
   conversation,
   groupInfo,
   location,
+  media,
   search,
   settings,
   wallpaper,

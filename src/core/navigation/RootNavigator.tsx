@@ -22,6 +22,7 @@ import {
 import { GroupChatScreen } from '@features/conversation';
 import { GroupInfoScreen } from '@features/group-info';
 import { LocationConsentScreen } from '@features/location';
+import { AttachmentPreviewScreen, GalleryScreen, MediaViewerScreen } from '@features/media';
 import { SearchScreen } from '@features/search';
 import { DisplayNameScreen, MyDevicesScreen } from '@features/settings';
 import { WallpaperScreen } from '@features/wallpaper';
@@ -63,6 +64,11 @@ export function RootNavigator(): ReactElement | null {
             />
 
             {/* Media */}
+            <Stack.Screen name="Gallery" getComponent={() => GalleryScreen} />
+            <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+              <Stack.Screen name="AttachmentPreview" getComponent={() => AttachmentPreviewScreen} />
+              <Stack.Screen name="MediaViewer" getComponent={() => MediaViewerScreen} />
+            </Stack.Group>
 
             {/* Group information and search */}
             <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />

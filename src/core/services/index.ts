@@ -1,5 +1,6 @@
 import type { AppConfig } from '@config/appConfig';
 import { startLocationReporting } from '@features/location';
+import { startGalleryUpdates, startMediaCache } from '@features/media';
 import { startWallpaperCleanup } from '@features/wallpaper';
 import { startNotifications } from '@features/notifications';
 import type { Platform, Unsubscribe } from '@platform';
@@ -13,7 +14,9 @@ const NETWORK_TRANSPORT: Transport = { openSocket: url => new WebSocket(url) };
 
 /** The parts of features that run without React. Each returns the function that stops it. */
 const FEATURE_STARTERS: ((services: Services) => Unsubscribe)[] = [
+  startGalleryUpdates,
   startLocationReporting,
+  startMediaCache,
   startNotifications,
   startWallpaperCleanup,
 ];

@@ -1,5 +1,7 @@
 import { isAxiosError, isCancel } from 'axios';
 
+import type { TransferResponse } from '@platform';
+
 import type { ErrorBody, ErrorCode } from './types';
 
 /** `refused` is a 4xx response. `unreachable` is a timeout, a DNS failure or a 5xx response. */
@@ -34,11 +36,7 @@ export class ApiError extends Error {
 }
 
 /** `body` is the parsed response body, which a reverse proxy may have written. */
-export function createResponseError(
-  status: number,
-  body: unknown,
-  retryAfterSeconds?: number,
-): ApiError {
+function createResponseError(status: number, body: unknown, retryAfterSeconds?: number): ApiError {
   const { code, attemptsRemaining } = (body ?? {}) as Partial<ErrorBody>;
   return new ApiError(status >= 500 ? 'unreachable' : 'refused', {
     status,
@@ -46,6 +44,23 @@ export function createResponseError(
     attemptsRemaining,
     retryAfterSeconds,
   });
+}
+
+/** A reverse proxy's error page is not JSON. */
+function parseErrorBody(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return null;
+  }
+}
+
+export function createTransferError({
+  status,
+  body,
+  retryAfterSeconds,
+}: TransferResponse): ApiError {
+  return createResponseError(status, parseErrorBody(body), retryAfterSeconds);
 }
 
 export function toApiError(error: unknown, isOnline = true): ApiError {

@@ -1,4 +1,4 @@
-export { ApiError, createResponseError, isRetryable, toApiError } from './ApiError';
+export { ApiError, createTransferError, isRetryable, toApiError } from './ApiError';
 export type { ApiErrorKind } from './ApiError';
 export { createApiClient, formatAuthorization } from './client';
 export type { ApiClient, Credentials } from './client';

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Media, Message } from '@shared/api';
+import type { Attachment } from '@shared/outbox';
+
 export type TabRoutes = {
   Chats: undefined;
   Admin: undefined;
@@ -22,7 +25,9 @@ export type RootRoutes = {
   GroupChat: { groupId: string; targetSequence?: number };
 
   // Media
-  MediaViewer: { groupId: string; messageId: string };
+  AttachmentPreview: { groupId: string; attachments: Attachment[] };
+  MediaViewer: { message: Message & { media: Media }; isInGallery?: boolean };
+  Gallery: { groupId: string };
 
   // Group information and search
   GroupInfo: { groupId: string };

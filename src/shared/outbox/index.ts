@@ -1,5 +1,5 @@
 export { useOutboxEntries, useUploadProgress } from './hooks';
 export { Outbox } from './Outbox';
 export type { OutgoingAttachment, OutgoingText } from './Outbox';
-export { OUTBOX_DIRECTORY } from './outboxEntry';
+export { getFilePaths, OUTBOX_DIRECTORY } from './outboxEntry';
 export type { Attachment, OutboxEntry } from './outboxEntry';

@@ -42,6 +42,6 @@ export function needsUpload(entry: OutboxEntry): boolean {
   return entry.attachment !== null && entry.mediaId === null;
 }
 
-export function getFilePaths({ attachment }: OutboxEntry): string[] {
+export function getFilePaths({ attachment }: Pick<OutboxEntry, 'attachment'>): string[] {
   return [attachment?.path, attachment?.thumbnailPath].filter(path => path !== undefined);
 }

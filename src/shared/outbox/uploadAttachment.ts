@@ -1,16 +1,7 @@
 import type { Platform, TransferRequest, UploadPart } from '@platform';
-import { ApiError, createResponseError, type Media } from '@shared/api';
+import { ApiError, createTransferError, type Media } from '@shared/api';
 
 import type { Attachment } from './outboxEntry';
-
-/** A reverse proxy's error page is not JSON. */
-function parseErrorBody(body: string): unknown {
-  try {
-    return JSON.parse(body);
-  } catch {
-    return null;
-  }
-}
 
 /** Sends one `POST /media` request. A missing file rejects with `media_unavailable`. */
 export async function uploadAttachment(
@@ -32,7 +23,7 @@ export async function uploadAttachment(
   }
   parts.push({ name: 'file', path, fileName, mimeType });
 
-  const { status, body, retryAfterSeconds } = await fileTransfer.uploadMultipart(request, parts);
-  if (status >= 300) throw createResponseError(status, parseErrorBody(body), retryAfterSeconds);
-  return JSON.parse(body) as Media;
+  const response = await fileTransfer.uploadMultipart(request, parts);
+  if (response.status >= 300) throw createTransferError(response);
+  return JSON.parse(response.body) as Media;
 }

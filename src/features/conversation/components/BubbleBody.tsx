@@ -25,6 +25,8 @@ const deliveryIcons: Record<DeliveryState, IconName> = {
 interface BubbleBodyProps extends AccessibilityProps {
   row: MessageRow;
   text: string | null;
+  /** Draws the time as a badge in the corner of a picture that has no caption. */
+  isOverPicture?: boolean;
   maxLineCount?: number;
   onLinkPress?: (url: string) => void;
   onLongPress?: () => void;
@@ -34,6 +36,7 @@ interface BubbleBodyProps extends AccessibilityProps {
 export function BubbleBody({
   row,
   text,
+  isOverPicture = false,
   maxLineCount,
   onLinkPress,
   onLongPress,
@@ -42,7 +45,8 @@ export function BubbleBody({
   const { t } = useTranslation('conversation');
   const time = useDateFormats().formatTime(row.createdAtMs);
   const message = getRowMessage(row);
-  const color = row.isOwn ? 'onBubbleOwnSecondary' : 'textSecondary';
+  const bubbleColor = row.isOwn ? 'onBubbleOwnSecondary' : 'textSecondary';
+  const color = isOverPicture ? 'onMedia' : bubbleColor;
   const deletionText = message?.deletedAt && getMessagePreview(message).text;
   const editedText = message?.editedAt && !deletionText && t('message.edited');
   const deliveryState = row.isOwn && !deletionText && getDeliveryState(row.content);
@@ -63,7 +67,10 @@ export function BubbleBody({
       accessible
       role="group"
       aria-label={labelParts.filter(Boolean).join(', ')}
-      className="flex-row flex-wrap items-end justify-end gap-x-2.5 px-2 py-1"
+      className={clsx(
+        'flex-row flex-wrap items-end justify-end gap-x-2.5 px-2 py-1',
+        isOverPicture && 'absolute bottom-1.5 right-1.5 rounded-full bg-media-overlay',
+      )}
       {...accessibilityProps}
     >
       {deletionText && (

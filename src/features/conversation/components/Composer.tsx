@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AttachButton } from '@features/media';
 import type { Group } from '@shared/api';
 import {
   DiscardChangesGuard,
@@ -12,9 +13,9 @@ import {
   type TextInputHandle,
 } from '@shared/components';
 import { toQuote } from '@shared/sync';
+import { MAX_TEXT_LENGTH } from '@shared/utils/textLength';
 
 import { useComposer } from '../hooks/useComposer';
-import { MAX_TEXT_LENGTH } from '../services/messageText';
 import { ComposerBanner } from './ComposerBanner';
 import { getDirectionStyle } from './MessageText';
 
@@ -74,6 +75,7 @@ export function Composer({ group, inputRef }: ComposerProps): ReactElement {
       )}
       {composer.textLength >= COUNTER_THRESHOLD && <LengthCounter length={composer.textLength} />}
       <View className="flex-row items-end gap-2">
+        {!editedMessage && <AttachButton group={group} />}
         <View className="flex-1 rounded-[22px] bg-fill">
           <TextInput
             ref={inputRef}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { MessageAttachment } from '@features/media';
 import { useServices } from '@shared/services';
-import { getMessagePreview } from '@shared/utils/getMessagePreview';
 
 import { useBubbleAccessibility } from '../hooks/useBubbleAccessibility';
 import { useChatContext } from '../hooks/useChatContext';
@@ -35,6 +35,19 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
     if (deliveryState === 'rejected') actions.openSheet('actions', row.key);
   }
 
+  function renderBody(isOverPicture: boolean): ReactElement {
+    return (
+      <BubbleBody
+        row={row}
+        text={content.text}
+        isOverPicture={isOverPicture}
+        onLinkPress={actions.openLink}
+        onLongPress={handleLongPress}
+        {...accessibilityProps}
+      />
+    );
+  }
+
   return (
     <Pressable
       accessible={false}
@@ -54,13 +67,18 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
             onLongPress={handleLongPress}
           />
         )}
-        <BubbleBody
-          row={row}
-          text={hasAttachment ? getMessagePreview(content).text : content.text}
-          onLinkPress={actions.openLink}
-          onLongPress={handleLongPress}
-          {...accessibilityProps}
-        />
+        {hasAttachment ? (
+          <MessageAttachment
+            content={content}
+            isOwn={isOwn}
+            hasHeader={row.isRunStart && !isOwn && !quote}
+            longPressDelayMs={LONG_PRESS_DELAY_MS}
+            onLongPress={handleLongPress}
+            renderBody={renderBody}
+          />
+        ) : (
+          renderBody(false)
+        )}
       </BubbleFrame>
     </Pressable>
   );

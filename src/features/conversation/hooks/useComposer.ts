@@ -5,9 +5,9 @@ import { getErrorText, type Message, type Quote } from '@shared/api';
 import { showErrorToast } from '@shared/components';
 import { useServices } from '@shared/services';
 import { useDraft } from '@shared/sync';
+import { countCodePoints, MAX_TEXT_LENGTH } from '@shared/utils/textLength';
 
 import { editMessage } from '../services/messageRequests';
-import { countCodePoints, MAX_TEXT_LENGTH } from '../services/messageText';
 import { useChatContext } from './useChatContext';
 
 interface ComposerState {

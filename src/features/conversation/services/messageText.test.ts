@@ -1,4 +1,6 @@
-import { countCodePoints, getTextDirection, isShortEmojiSequence, splitLinks } from './messageText';
+import { countCodePoints } from '@shared/utils/textLength';
+
+import { getTextDirection, isShortEmojiSequence, splitLinks } from './messageText';
 
 test('an emoji outside the basic plane counts as one code point', () => {
   expect(countCodePoints('😂'.repeat(4000))).toBe(4000);

@@ -1,8 +1,5 @@
 import LinkifyIt from 'linkify-it';
 
-/** In Unicode code points, as the server counts. */
-export const MAX_TEXT_LENGTH = 4000;
-
 const FIRST_LETTER = /\p{L}/u;
 /** Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms. */
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -15,10 +12,6 @@ const linkify = new LinkifyIt({ fuzzyLink: false, fuzzyEmail: false })
   .add('ftp:', null)
   .add('//', null)
   .add('mailto:', null);
-
-export function countCodePoints(text: string): number {
-  return [...text].length;
-}
 
 /** Returns the direction of the first letter of `text`, as the Unicode bidi algorithm does. */
 export function getTextDirection(text: string): 'ltr' | 'rtl' {

@@ -27,6 +27,12 @@ export function GroupOverview({ group }: { group: Group }): ReactElement {
       />
       <Card>
         <ListRow
+          title={t('gallery')}
+          subtitle={t('galleryHint')}
+          leading={<IconTile icon="images-outline" />}
+          onPress={() => navigation.navigate('Gallery', { groupId })}
+        />
+        <ListRow
           title={t('search')}
           leading={<IconTile icon="search-outline" />}
           onPress={() => navigation.navigate('Search', { groupId })}

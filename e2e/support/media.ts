@@ -1,0 +1,78 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import { getSeedAssetPath } from '../../dev/seed';
+
+interface FilePayload {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+export const PHOTO_PATH = getSeedAssetPath('lake.jpg');
+export const VIDEO_PATH = getSeedAssetPath('balloons-rising.mp4');
+export const VIDEO_FRAME = { thumbnailPath: getSeedAssetPath('balloons-rising.jpg') };
+export const PDF_PATH = getSeedAssetPath('Reunion plan.pdf');
+
+/** Returns the seed's PDF under `name`, padded with white space to at least `megabyteCount`. */
+export async function createPdf(name: string, megabyteCount = 0): Promise<FilePayload> {
+  const pdf = await readFile(PDF_PATH);
+  const padding = Buffer.alloc(Math.max(0, megabyteCount * 1024 * 1024 - pdf.length), ' ');
+  return { name, mimeType: 'application/pdf', buffer: Buffer.concat([pdf, padding]) };
+}
+
+export function getControl(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function openAttachSheet(page: Page): Promise<Locator> {
+  await getControl(page, 'Attach').click();
+  return page.getByRole('dialog', { name: 'Share with the group' });
+}
+
+/** Chooses `files` through the attach sheet's row that starts with `option`. */
+export async function pickFiles(
+  page: Page,
+  option: 'Photos' | 'Video' | 'PDF',
+  files: string | string[] | FilePayload,
+): Promise<void> {
+  const sheet = await openAttachSheet(page);
+  const chooser = page.waitForEvent('filechooser');
+  await sheet.getByRole('button', { name: new RegExp(`^${option}`) }).click();
+  await (await chooser).setFiles(files);
+  await expect(sheet).toBeHidden();
+}
+
+export async function sendPreview(page: Page): Promise<void> {
+  await expect(page.getByRole('textbox', { name: 'Caption' })).toBeVisible();
+  await getControl(page, 'Send').click();
+}
+
+export async function openGallery(page: Page): Promise<void> {
+  await page.getByRole('button', { name: ', group info' }).click();
+  await page.getByRole('button', { name: 'Gallery' }).click();
+}
+
+/** Lists the phone's stored and temporary files. */
+export function listPhoneFiles(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    const { files } = window.platform;
+    return [...(await files.listAllPaths()), ...files.temporaryUris];
+  });
+}
+
+/** Drags from the centre of the window by `offset`. */
+export async function swipeViewer(page: Page, offset: { x: number; y: number }): Promise<void> {
+  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.down();
+  await page.mouse.move(width / 2 + offset.x, height / 2 + offset.y, { steps: 8 });
+  await page.mouse.up();
+}
+
+export async function expectVideoToPlay(page: Page): Promise<void> {
+  const video = page.locator('video');
+  await expect
+    .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
+    .toBeGreaterThan(0);
+}
