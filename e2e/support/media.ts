@@ -1,5 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
+import { expect, type Locator, type Page, test } from '@playwright/test';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { getSeedAssetPath } from '../../dev/seed';
 
@@ -14,11 +14,13 @@ export const VIDEO_PATH = getSeedAssetPath('balloons-rising.mp4');
 export const VIDEO_FRAME = { thumbnailPath: getSeedAssetPath('balloons-rising.jpg') };
 export const PDF_PATH = getSeedAssetPath('Reunion plan.pdf');
 
-/** Returns the seed's PDF under `name`, padded with white space to at least `megabyteCount`. */
-export async function createPdf(name: string, megabyteCount = 0): Promise<FilePayload> {
+/** Writes the seed's PDF as `name`, padded with spaces to `megabyteCount`, and returns its path. */
+export async function createPdf(name: string, megabyteCount = 0): Promise<string> {
   const pdf = await readFile(PDF_PATH);
   const padding = Buffer.alloc(Math.max(0, megabyteCount * 1024 * 1024 - pdf.length), ' ');
-  return { name, mimeType: 'application/pdf', buffer: Buffer.concat([pdf, padding]) };
+  const path = test.info().outputPath(name);
+  await writeFile(path, Buffer.concat([pdf, padding]));
+  return path;
 }
 
 export function getControl(page: Page, name: string): Locator {
