@@ -16,6 +16,7 @@ import (
 	"porchlight/server/internal/optional"
 	"porchlight/server/internal/session"
 	"porchlight/server/internal/store"
+	"porchlight/server/internal/usertext"
 )
 
 var allMediaKinds = []api.MediaKind{api.MediaKindPhoto, api.MediaKindVideo, api.MediaKindPdf}
@@ -27,6 +28,7 @@ func (s *Service) ListAll(ctx context.Context) (groups []api.AdminGroup, err err
 		if err != nil {
 			return fmt.Errorf("list groups: %w", err)
 		}
+		usertext.SortByName(rows, func(row store.Group) string { return row.Name })
 		groups, err = buildAdminGroups(ctx, queries, rows...)
 		return err
 	})

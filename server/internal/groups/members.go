@@ -14,6 +14,7 @@ import (
 	"porchlight/server/internal/optional"
 	"porchlight/server/internal/session"
 	"porchlight/server/internal/store"
+	"porchlight/server/internal/usertext"
 )
 
 // AddMember adds userID to groupID in the caller's transaction, and does nothing for an existing
@@ -113,6 +114,7 @@ func listMembers(ctx context.Context, queries *store.Queries, groupIDs ...uuid.U
 	if err != nil {
 		return nil, fmt.Errorf("list group members: %w", err)
 	}
+	usertext.SortByName(rows, func(row store.ListGroupMembersRow) string { return row.DisplayName })
 	membersByGroup := make(map[uuid.UUID][]api.GroupMember, len(groupIDs))
 	for _, groupID := range groupIDs {
 		membersByGroup[groupID] = []api.GroupMember{}

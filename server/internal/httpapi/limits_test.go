@@ -95,3 +95,13 @@ func TestTwentyFiveRelativesCanSignInFromOneAddressAtOnce(t *testing.T) {
 
 	assert.Equal(t, map[int]int{200: 25}, statuses)
 }
+
+func TestOutboxOf200MessagesIsAcceptedAtOnce(t *testing.T) {
+	family := apptest.CreateFamily(t)
+
+	for range 200 {
+		family.Ben.SendText(family.GroupID, "written offline")
+	}
+
+	assert.Len(t, family.Ana.GetPage(family.GroupID, "/messages?limit=200").Messages, 200)
+}

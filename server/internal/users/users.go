@@ -72,6 +72,7 @@ func (s *Service) List(ctx context.Context) ([]api.User, error) {
 	if err != nil {
 		return nil, fmt.Errorf("list users: %w", err)
 	}
+	usertext.SortByName(rows, func(row store.User) string { return row.DisplayName })
 	users := make([]api.User, len(rows))
 	for index, row := range rows {
 		users[index] = ToAPI(row)

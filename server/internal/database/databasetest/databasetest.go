@@ -178,8 +178,11 @@ func deleteRows(name string) error {
 	); END $$`)
 }
 
+// dropDatabase avoids WITH (FORCE), which fails for an ordinary role while autovacuum is at work.
 func dropDatabase(name string) error {
-	return executeOnServer("DROP DATABASE IF EXISTS " + name + " WITH (FORCE)")
+	return errors.Join(
+		executeOnServer("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE usename = user AND datname = '"+name+"'"),
+		executeOnServer("DROP DATABASE IF EXISTS "+name))
 }
 
 func generateName() string { return "porchlight_test_" + strings.ToLower(rand.Text()) }

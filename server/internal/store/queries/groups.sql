@@ -22,7 +22,7 @@ JOIN users ON users.id = memberships.user_id
 WHERE memberships.user_id = @user_id AND groups.id = coalesce(sqlc.narg(group_id), groups.id);
 
 -- name: ListAllGroups :many
-SELECT * FROM groups ORDER BY lower(name), id;
+SELECT * FROM groups ORDER BY id;
 
 -- name: InsertGroup :one
 INSERT INTO groups (id, name, posting_policy, allowed_media, retention_days, created_by, created_at)
@@ -49,7 +49,7 @@ SELECT sqlc.embed(memberships), users.display_name, users.role, users.status
 FROM memberships
 JOIN users ON users.id = memberships.user_id
 WHERE memberships.group_id = ANY(@group_ids::uuid[])
-ORDER BY lower(users.display_name), users.id;
+ORDER BY users.id;
 
 -- name: InsertMembership :execrows
 -- The read marker starts at the group's revision, so the history is not unread.

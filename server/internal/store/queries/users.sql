@@ -13,7 +13,7 @@ SELECT * FROM users WHERE id = @id;
 SELECT * FROM users WHERE contact = @contact;
 
 -- name: ListUsers :many
-SELECT * FROM users ORDER BY lower(display_name), id;
+SELECT * FROM users ORDER BY id;
 
 -- name: UpdateUser :one
 UPDATE users
