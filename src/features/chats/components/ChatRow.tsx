@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Group } from '@shared/api';
 import { Avatar, CountBadge, Icon, MessagePreview, Text } from '@shared/components';
@@ -10,6 +10,9 @@ import { isMuted } from '@shared/sync';
 import { getMessagePreview } from '@shared/utils/getMessagePreview';
 
 import { useChatSummary } from '../hooks/useChatSummary';
+
+/** From this font scale, the name and the preview take the avatar's width and a second line. */
+const LARGE_FONT_SCALE = 1.5;
 
 interface ChatRowProps {
   group: Group;
@@ -22,6 +25,8 @@ export const ChatRow = memo(function ChatRow({ group, nowMs }: ChatRowProps): Re
   const navigation = useAppNavigation();
   const { formatTimestamp } = useDateFormats();
   const summary = useChatSummary(group);
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const lineCount = hasLargeText ? 2 : 1;
   const isGroupMuted = isMuted(group.membership, nowMs);
   const hasUnread = group.unreadCount > 0;
   const isHighlighted = hasUnread && !isGroupMuted;
@@ -41,10 +46,10 @@ export const ChatRow = memo(function ChatRow({ group, nowMs }: ChatRowProps): Re
       onPress={() => navigation.navigate('GroupChat', { groupId: group.id })}
       className="mb-2.5 min-h-20 flex-row items-center gap-3 rounded-card bg-card p-3.5 active:bg-fill"
     >
-      <Avatar id={group.id} name={group.name} kind="group" size={52} />
+      {!hasLargeText && <Avatar id={group.id} name={group.name} kind="group" size={52} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="rowTitle" numberOfLines={1} className="shrink">
+          <Text variant="rowTitle" numberOfLines={lineCount} className="shrink">
             {group.name}
           </Text>
           {isGroupMuted && <Icon name="notifications-off" size={14} color="textSecondary" />}
@@ -59,7 +64,7 @@ export const ChatRow = memo(function ChatRow({ group, nowMs }: ChatRowProps): Re
         </View>
         <View className="min-h-[22px] flex-row items-center gap-2">
           <View className="flex-1">
-            <MessagePreview {...summary} />
+            <MessagePreview {...summary} numberOfLines={lineCount} />
           </View>
           {hasUnread && <CountBadge count={group.unreadCount} isMuted={isGroupMuted} />}
         </View>
