@@ -40,7 +40,7 @@ export function WelcomeFooter({
         {host !== '' && (
           <>
             <Icon
-              name={serverUrl.startsWith('https:') ? 'lock-closed' : 'lock-open'}
+              name={serverUrl.startsWith('https:') ? 'lock-closed' : 'warning-outline'}
               size={13}
               color="textSecondary"
             />
