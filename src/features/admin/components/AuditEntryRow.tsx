@@ -38,7 +38,7 @@ const appearances: Record<AuditAction, { icon: IconName; tone?: Tone }> = {
 export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { formatTime } = useDateFormats();
   return (
-    <View accessible className="flex-row gap-3 px-4 py-3">
+    <View accessible tabIndex={0} className="flex-row gap-3 px-4 py-3">
       <IconTile {...appearances[entry.action]} />
       <View className="flex-1">
         <Text>{formatAuditEntry(entry)}</Text>
