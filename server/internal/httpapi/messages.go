@@ -42,7 +42,7 @@ func (h *Handler) SearchMessages(
 func (h *Handler) SendMessage(
 	ctx context.Context, request api.SendMessageRequestObject,
 ) (api.SendMessageResponseObject, error) {
-	message, err := h.Messages.Send(ctx, getCaller(ctx), request.ID, *request.Body)
+	message, err := h.Messages.Send(getCaller(ctx), request.ID, *request.Body)
 	return api.SendMessage201JSONResponse(message), err
 }
 

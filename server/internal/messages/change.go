@@ -183,7 +183,7 @@ func (s *Service) applyChange(
 	if err != nil {
 		return resolvedMessage{}, err
 	}
-	s.publishMessage(frameType, message, memberIDs)
+	s.publishMessages(frameType, memberIDs, message)
 	return message, nil
 }
 

@@ -15,12 +15,21 @@ import (
 
 const typingInterval = 2 * time.Second
 
-// publishMessage encodes the event once, or once per view-once state.
-func (s *Service) publishMessage(frameType api.MessageFrameType, message resolvedMessage, memberIDs []uuid.UUID) {
-	if !message.ViewOnce {
-		s.hub.Publish(memberIDs, api.MessageFrame{Type: frameType, Data: api.MessageEvent{Message: message.Message}})
-		return
+// publishMessages encodes each event once. A view-once message is always published alone.
+func (s *Service) publishMessages(frameType api.MessageFrameType, memberIDs []uuid.UUID, messages ...resolvedMessage) {
+	frames := make([]any, 0, len(messages))
+	for _, message := range messages {
+		if message.ViewOnce {
+			s.publishViewOnceMessage(frameType, memberIDs, message)
+		} else {
+			frames = append(frames, api.MessageFrame{Type: frameType, Data: api.MessageEvent{Message: message.Message}})
+		}
 	}
+	s.hub.Publish(memberIDs, frames...)
+}
+
+// publishViewOnceMessage encodes the event once per view-once state.
+func (s *Service) publishViewOnceMessage(frameType api.MessageFrameType, memberIDs []uuid.UUID, message resolvedMessage) {
 	viewersByState := map[api.ViewOnceState][]uuid.UUID{}
 	for _, memberID := range memberIDs {
 		state := message.getViewOnceState(memberID)

@@ -4,9 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
+	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
@@ -19,32 +20,48 @@ import (
 // errNotInserted means that the clientId is a duplicate or that the sender may not post.
 var errNotInserted = errors.New("message was not inserted")
 
-// insertion is a stored message and the members at the time of its commit.
-type insertion struct {
-	message   resolvedMessage
-	memberIDs []uuid.UUID
+// sendResult is a stored message, or the reason that it was not stored.
+type sendResult struct {
+	message resolvedMessage
+	err     error
 }
 
-// Send stores a message and publishes message.new. A repeated clientId returns the first message.
-// The sender's read marker stays: a message queued offline does not prove that earlier ones were read.
-func (s *Service) Send(
-	ctx context.Context, caller session.Caller, groupID uuid.UUID, request api.NewMessage,
-) (api.Message, error) {
+// Send is QueueSend for a caller that waits for the result.
+func (s *Service) Send(caller session.Caller, groupID uuid.UUID, request api.NewMessage) (message api.Message, err error) {
+	done := make(chan struct{})
+	s.QueueSend(caller, groupID, request, func(sent api.Message, sendErr error) {
+		message, err = sent, sendErr
+		close(done)
+	})
+	<-done
+	return message, err
+}
+
+// QueueSend stores a message after the group's earlier ones and publishes message.new. It calls
+// reply once, after the commit or with a refusal; reply must not block. A repeated clientId yields
+// the first message. The sender's read marker stays: a message queued offline does not prove that
+// earlier ones were read.
+func (s *Service) QueueSend(caller session.Caller, groupID uuid.UUID, request api.NewMessage, reply func(api.Message, error)) {
+	params, err := s.prepareSend(caller, groupID, request)
+	if err != nil {
+		reply(api.Message{}, err)
+		return
+	}
+	if s.sends.push(pendingSend{params: params, mediaID: request.MediaID, reply: reply}) {
+		go s.drainSends(groupID)
+	}
+}
+
+func (s *Service) prepareSend(caller session.Caller, groupID uuid.UUID, request api.NewMessage) (store.InsertMessageParams, error) {
 	viewOnce := optional.GetOrDefault(request.ViewOnce, false)
 	if err := validateShape(request, viewOnce); err != nil {
-		return api.Message{}, err
+		return store.InsertMessageParams{}, err
 	}
 	text, err := normalizeText(request.Kind, request.Text)
 	if err != nil {
-		return api.Message{}, err
+		return store.InsertMessageParams{}, err
 	}
-	if err := s.sendLimiter.Consume(caller.DeviceID); err != nil {
-		return api.Message{}, err
-	}
-
-	ctx, endWrite := s.beginWrite(ctx, groupID)
-	defer endWrite()
-	params := store.InsertMessageParams{
+	return store.InsertMessageParams{
 		// Time-ordered ids keep inserts on the last page of the primary key.
 		ID:        uuid.Must(uuid.NewV7()),
 		GroupID:   groupID,
@@ -55,33 +72,74 @@ func (s *Service) Send(
 		ReplyToID: request.ReplyToID,
 		ViewOnce:  viewOnce,
 		CreatedAt: s.clock.Now(),
-	}
-	var inserted insertion
-	if request.ReplyToID == nil && request.MediaID == nil {
-		inserted, err = insertMessage(ctx, s.pool, params)
-	} else {
-		inserted, err = s.insertWithReferences(ctx, params, request.MediaID)
-	}
-	if errors.Is(err, errNotInserted) {
-		return s.findDuplicate(ctx, params)
-	}
-	if err != nil {
-		return api.Message{}, err
-	}
-	s.publishMessage(api.MessageFrameTypeMessageNew, inserted.message, inserted.memberIDs)
-	return inserted.message.buildForViewer(caller.UserID), nil
+	}, s.sendLimiter.Consume(caller.DeviceID)
 }
 
-// insertMessage takes one round trip. The returned message has no quote or media yet.
-func insertMessage(ctx context.Context, sender store.BatchSender, params store.InsertMessageParams) (insertion, error) {
-	row, err := store.LockGroupAndInsertMessage(ctx, sender, params)
-	if err != nil {
-		return insertion{}, apperror.WrapLookup(err, "group", params.GroupID)
+func (s *Service) drainSends(groupID uuid.UUID) {
+	for batch := s.sends.takeBatch(groupID); len(batch) > 0; batch = s.sends.takeBatch(groupID) {
+		for index, result := range s.commitBatch(groupID, batch) {
+			batch[index].reply(result.message.buildForViewer(batch[index].params.SenderID), result.err)
+		}
 	}
-	if row.Sequence == 0 {
-		return insertion{}, errNotInserted
+}
+
+// commitBatch stores and publishes batch, and returns one result per send.
+func (s *Service) commitBatch(groupID uuid.UUID, batch []pendingSend) (results []sendResult) {
+	defer func() {
+		// No request's goroutine is above this one to recover it.
+		if value := recover(); value != nil {
+			results = slices.Repeat([]sendResult{{err: fmt.Errorf("panic in send: %v\n%s", value, debug.Stack())}}, len(batch))
+		}
+	}()
+	ctx, endWrite := s.beginWrite(context.Background(), groupID)
+	defer endWrite()
+	var memberIDs []uuid.UUID
+	if batch[0].hasReferences() {
+		results = make([]sendResult, 1)
+		results[0], memberIDs = s.insertWithReferences(ctx, batch[0])
+	} else {
+		results, memberIDs = insertMessages(ctx, s.pool, batch)
 	}
-	message := toMessage(store.MessageDetail{
+
+	inserted := make([]resolvedMessage, 0, len(batch))
+	for index, result := range results {
+		if result.err == nil {
+			inserted = append(inserted, result.message)
+		} else if errors.Is(result.err, errNotInserted) {
+			results[index].message, results[index].err = s.findDuplicate(ctx, batch[index].params)
+		}
+	}
+	s.publishMessages(api.MessageFrameTypeMessageNew, memberIDs, inserted...)
+	return results
+}
+
+// insertMessages takes one round trip, and also returns the members at the time of the insert.
+// The returned messages have no quote or media yet.
+func insertMessages(ctx context.Context, sender store.BatchSender, batch []pendingSend) ([]sendResult, []uuid.UUID) {
+	groupID := batch[0].params.GroupID
+	paramsList := make([]store.InsertMessageParams, len(batch))
+	for index, send := range batch {
+		paramsList[index] = send.params
+	}
+	inserted, err := store.LockGroupAndInsertMessages(ctx, sender, groupID, paramsList)
+	results := make([]sendResult, len(batch))
+	for index, row := range inserted.Rows {
+		switch {
+		case err != nil:
+			results[index].err = apperror.WrapLookup(err, "group", groupID)
+		case row == nil:
+			results[index].err = apperror.NewNotFound("group", groupID)
+		case row.Sequence == 0:
+			results[index].err = errNotInserted
+		default:
+			results[index].message.Message = toInsertedMessage(paramsList[index], *row)
+		}
+	}
+	return results, inserted.MemberIDs
+}
+
+func toInsertedMessage(params store.InsertMessageParams, row store.InsertMessageRow) api.Message {
+	return toMessage(store.MessageDetail{
 		ID:         params.ID,
 		GroupID:    params.GroupID,
 		SenderID:   params.SenderID,
@@ -93,88 +151,19 @@ func insertMessage(ctx context.Context, sender store.BatchSender, params store.I
 		Text:       params.Text,
 		CreatedAt:  params.CreatedAt,
 	})
-	return insertion{message: resolvedMessage{Message: message}, memberIDs: row.MemberIds}, nil
-}
-
-// insertWithReferences checks the quote and the media under the group's lock, and rolls the insert
-// back when either is refused.
-func (s *Service) insertWithReferences(
-	ctx context.Context, params store.InsertMessageParams, mediaID *uuid.UUID,
-) (inserted insertion, err error) {
-	var storageKey string
-	err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		queries := store.New(tx)
-		if inserted, err = insertMessage(ctx, tx, params); err != nil {
-			return err
-		}
-		if params.ReplyToID != nil {
-			if _, err := GetSequence(ctx, queries, params.GroupID, *params.ReplyToID); err != nil {
-				return err
-			}
-		}
-		if mediaID != nil {
-			if storageKey, err = attachMedia(ctx, queries, params, *mediaID); err != nil {
-				return err
-			}
-		}
-		inserted.message, err = loadMessage(ctx, queries, params.CreatedAt, params.ID)
-		return err
-	})
-	if err == nil && params.ViewOnce {
-		s.files.RemoveThumbnail(storageKey)
-	}
-	return inserted, err
-}
-
-// GetSequence returns the sequence of a message that a request body refers to. An unknown message
-// is a 400, because the app takes a 404 to mean that it lost the group.
-func GetSequence(ctx context.Context, queries *store.Queries, groupID, messageID uuid.UUID) (int64, error) {
-	sequence, err := queries.GetMessageSequence(ctx, messageID, groupID)
-	if database.IsNoRows(err) {
-		return 0, apperror.New(api.ErrorCodeInvalidRequest, "message %s is not in group %s", messageID, groupID)
-	}
-	return sequence, err
-}
-
-func attachMedia(
-	ctx context.Context, queries *store.Queries, params store.InsertMessageParams, mediaID uuid.UUID,
-) (storageKey string, err error) {
-	upload, err := queries.GetAttachableMedia(ctx, store.GetAttachableMediaParams{
-		ID: mediaID, GroupID: params.GroupID, UploaderID: params.SenderID, Now: params.CreatedAt,
-	})
-	switch {
-	case database.IsNoRows(err):
-		return "", apperror.New(api.ErrorCodeMediaUnavailable, "media %s is not an unsent upload of the caller to this group", mediaID)
-	case err != nil:
-		return "", fmt.Errorf("read media %s: %w", mediaID, err)
-	case !upload.KindAllowed:
-		return "", apperror.New(api.ErrorCodeMediaTypeForbidden, "allowedMedia of the group excludes %s", upload.Kind)
-	case upload.Kind != params.Kind:
-		return "", apperror.New(api.ErrorCodeInvalidRequest, "kind is %s, but media %s is %s", params.Kind, mediaID, upload.Kind)
-	}
-	if err := queries.AttachMessageMedia(ctx, &mediaID, params.ID); err != nil {
-		return "", fmt.Errorf("attach media %s: %w", mediaID, err)
-	}
-	if params.ViewOnce {
-		if err := queries.PrepareViewOnceMessage(ctx, params.ID); err != nil {
-			return "", fmt.Errorf("store view-once recipients: %w", err)
-		}
-	}
-	return upload.StorageKey, nil
 }
 
 // findDuplicate returns the first message with the clientId of params. Without one, it was the
 // posting policy that prevented the insert.
-func (s *Service) findDuplicate(ctx context.Context, params store.InsertMessageParams) (api.Message, error) {
+func (s *Service) findDuplicate(ctx context.Context, params store.InsertMessageParams) (resolvedMessage, error) {
 	first, err := s.queries.GetMessageIDByClientID(ctx, params.SenderID, params.ClientID)
 	switch {
 	case database.IsNoRows(err):
-		return api.Message{}, newPostingForbiddenError(params.GroupID)
+		return resolvedMessage{}, newPostingForbiddenError(params.GroupID)
 	case err != nil:
-		return api.Message{}, fmt.Errorf("read message with clientId %s: %w", params.ClientID, err)
+		return resolvedMessage{}, fmt.Errorf("read message with clientId %s: %w", params.ClientID, err)
 	case first.GroupID != params.GroupID:
-		return api.Message{}, apperror.New(api.ErrorCodeInvalidRequest, "clientId %s belongs to another group", params.ClientID)
+		return resolvedMessage{}, apperror.New(api.ErrorCodeInvalidRequest, "clientId %s belongs to another group", params.ClientID)
 	}
-	message, err := loadMessage(ctx, s.queries, params.CreatedAt, first.ID)
-	return message.buildForViewer(params.SenderID), err
+	return loadMessage(ctx, s.queries, params.CreatedAt, first.ID)
 }

@@ -63,7 +63,7 @@ func TestRetryAfterServerRestartReturnsFirstMessage(t *testing.T) {
 	first := family.Ben.SendText(family.GroupID, "once")
 	restarted := messages.NewService(family.Server.Pool, family.Server.Clock, realtime.NewHub(), nil, 1)
 
-	retried, err := restarted.Send(t.Context(), session.Caller{UserID: family.Ben.UserID}, family.GroupID,
+	retried, err := restarted.Send(session.Caller{UserID: family.Ben.UserID}, family.GroupID,
 		api.NewMessage{ClientID: first.ClientID, Kind: "text", Text: new("once")})
 
 	require.NoError(t, err)

@@ -35,6 +35,7 @@ type Service struct {
 	hub         *realtime.Hub
 	files       FileRemover
 	sendLimiter *ratelimit.Limiter[uuid.UUID]
+	sends       sendQueue
 	// lastTypingTimes maps a device id to the time of its last accepted typing.start.
 	lastTypingTimes sync.Map
 	// groupMutexes is indexed by the last byte of a group's random id.
@@ -52,6 +53,7 @@ func NewService(
 		hub:         hub,
 		files:       files,
 		sendLimiter: ratelimit.New[uuid.UUID](clock, messagesPerMinute),
+		sends:       sendQueue{sendsByGroup: map[uuid.UUID][]pendingSend{}},
 	}
 }
 

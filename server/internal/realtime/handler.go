@@ -10,6 +10,7 @@ import (
 
 	"github.com/coder/websocket"
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
@@ -33,7 +34,8 @@ type Authenticator interface {
 
 // Messenger performs the operations that the app requests over the socket.
 type Messenger interface {
-	Send(ctx context.Context, caller session.Caller, groupID uuid.UUID, request api.NewMessage) (api.Message, error)
+	// QueueSend calls reply once, on any goroutine.
+	QueueSend(caller session.Caller, groupID uuid.UUID, request api.NewMessage, reply func(api.Message, error))
 	StartTyping(ctx context.Context, caller session.Caller, groupID uuid.UUID) error
 }
 
@@ -67,20 +69,31 @@ func (h *Handler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	if err != nil {
 		return // Accept has written the response.
 	}
-	go h.serveSocket(&socket{connection: connection, transport: writer.transport})
+	go h.startSession(&socket{connection: connection, transport: writer.transport, sendSlots: semaphore.NewWeighted(maxPipelinedSends)})
 }
 
-func (h *Handler) serveSocket(socket *socket) {
-	defer socket.close(websocket.StatusInternalError)
-	defer func() {
-		// net/http recovers only the request's goroutine.
-		if value := recover(); value != nil {
-			h.Logger.Error("socket panic", "value", value, "stack", string(debug.Stack()))
-		}
-	}()
-	if !h.authenticate(socket) {
-		return
+// startSession hands over to a new goroutine, because the query for the session has grown the stack
+// of this one, and the reader lasts as long as the socket.
+func (h *Handler) startSession(socket *socket) {
+	defer h.closeOnPanic(socket)
+	if h.authenticate(socket) {
+		go h.readFrames(socket)
+	} else {
+		socket.close(websocket.StatusPolicyViolation)
 	}
+}
+
+// closeOnPanic must be deferred: net/http recovers only the request's goroutine.
+func (h *Handler) closeOnPanic(socket *socket) {
+	if value := recover(); value != nil {
+		h.Logger.Error("socket panic", "value", value, "stack", string(debug.Stack()))
+		socket.close(websocket.StatusInternalError)
+	}
+}
+
+func (h *Handler) readFrames(socket *socket) {
+	defer h.closeOnPanic(socket)
+	defer socket.close(websocket.StatusInternalError)
 	defer h.Hub.unregister(socket)
 	h.scheduleHeartbeat(socket)
 	socket.connection.SetReadLimit(maxFrameBytes)
@@ -164,40 +177,45 @@ func (h *Handler) handleFrame(socket *socket, payload []byte) {
 		socket.close(websocket.StatusInvalidFramePayloadData)
 		return
 	}
-	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
-	defer cancel()
 	switch frame.Type {
 	case string(api.SendMessageFrameTypeMessageSend):
-		socket.send(h.sendMessage(ctx, socket.caller, frame.Data))
+		h.sendMessage(socket, frame.Data)
 	case string(api.StartTypingFrameTypeTypingStart):
-		h.startTyping(ctx, socket.caller, frame.Data)
+		socket.waitForSends()
+		h.startTyping(socket.caller, frame.Data)
 	case string(api.PingFrameTypePing):
+		socket.waitForSends()
 		socket.send(Signal(api.SignalFrameTypePong))
 	}
 }
 
-// sendMessage returns message.ack or message.rejected.
-func (h *Handler) sendMessage(ctx context.Context, caller session.Caller, data json.RawMessage) any {
+// sendMessage returns before the commit, so that the socket's next sends can share it. The reply
+// is message.ack or message.rejected.
+func (h *Handler) sendMessage(socket *socket, data json.RawMessage) {
 	groupID, request, err := parseMessage(data)
 	if err != nil {
-		return buildRejection(request.ClientID, h.toRefusal(err))
+		socket.send(buildRejection(request.ClientID, h.toRefusal(err)))
+		return
 	}
-	message, err := h.Messenger.Send(ctx, caller, groupID, request)
-	if err != nil {
-		return buildRejection(request.ClientID, h.toRefusal(err))
-	}
-	return api.AckFrame{
-		Type: api.AckFrameTypeMessageAck,
-		Data: api.MessageAck{ClientID: request.ClientID, Message: message},
-	}
+	_ = socket.sendSlots.Acquire(context.Background(), 1) // Only a context can make it fail.
+	h.Messenger.QueueSend(socket.caller, groupID, request, func(message api.Message, err error) {
+		defer socket.sendSlots.Release(1)
+		if err != nil {
+			socket.send(buildRejection(request.ClientID, h.toRefusal(err)))
+			return
+		}
+		socket.send(api.AckFrame{Type: api.AckFrameTypeMessageAck, Data: api.MessageAck{ClientID: request.ClientID, Message: message}})
+	})
 }
 
 // startTyping has no reply, so a malformed frame is dropped.
-func (h *Handler) startTyping(ctx context.Context, caller session.Caller, data json.RawMessage) {
+func (h *Handler) startTyping(caller session.Caller, data json.RawMessage) {
 	var reference api.GroupReference
 	if json.Unmarshal(data, &reference) != nil {
 		return
 	}
+	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
+	defer cancel()
 	if err := h.Messenger.StartTyping(ctx, caller, reference.GroupID); err != nil {
 		h.Logger.Warn("typing.start failed", "error", err)
 	}

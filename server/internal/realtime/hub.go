@@ -44,13 +44,16 @@ func Signal(frameType api.SignalFrameType) api.SignalFrame {
 	return api.SignalFrame{Type: frameType}
 }
 
-// Publish encodes frame once and queues it on every socket of userIDs.
-func (h *Hub) Publish(userIDs []uuid.UUID, frame any) {
-	payload := encodeFrame(frame)
+// Publish encodes frames once and queues them together on every socket of userIDs.
+func (h *Hub) Publish(userIDs []uuid.UUID, frames ...any) {
+	payloads := make([][]byte, len(frames))
+	for index, frame := range frames {
+		payloads[index] = encodeFrame(frame)
+	}
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
 	for _, userID := range userIDs {
-		enqueueOnAll(h.socketsByUser[userID], payload)
+		enqueueOnAll(h.socketsByUser[userID], payloads...)
 	}
 }
 
@@ -168,9 +171,9 @@ func (index socketIndex) remove(id uuid.UUID, removed *socket) {
 	}
 }
 
-func enqueueOnAll(sockets []*socket, payload []byte) {
+func enqueueOnAll(sockets []*socket, payloads ...[]byte) {
 	for _, socket := range sockets {
-		socket.enqueue(payload)
+		socket.enqueue(payloads...)
 	}
 }
 

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/coder/websocket"
+	"golang.org/x/sync/semaphore"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/session"
@@ -15,6 +16,8 @@ const (
 	// A client that falls further behind is disconnected, and catches up through the changes route.
 	maxQueuedBytes = 2 << 20
 	writeTimeout   = 30 * time.Second
+	// The reader stops at this many unanswered sends, which applies backpressure to the client.
+	maxPipelinedSends = 32
 )
 
 // socket is one WebSocket with its send queue. A writer goroutine exists only while the queue
@@ -27,6 +30,8 @@ type socket struct {
 	// token and authenticatedAt belong to the reader goroutine.
 	token           string
 	authenticatedAt time.Time
+	// sendSlots has one unit acquired for each message.send that has no reply yet.
+	sendSlots *semaphore.Weighted
 
 	mutex       sync.Mutex
 	queue       [][]byte
@@ -36,22 +41,30 @@ type socket struct {
 	closeStatus websocket.StatusCode
 }
 
+// waitForSends returns once every earlier message.send has its reply.
+func (s *socket) waitForSends() {
+	_ = s.sendSlots.Acquire(context.Background(), maxPipelinedSends) // Only a context can make it fail.
+	s.sendSlots.Release(maxPipelinedSends)
+}
+
 func (s *socket) send(frame any) { s.enqueue(encodeFrame(frame)) }
 
-func (s *socket) enqueue(payload []byte) {
+func (s *socket) enqueue(payloads ...[]byte) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	if s.closeStatus != 0 {
+	if s.closeStatus != 0 || len(payloads) == 0 {
 		return
 	}
-	if s.queuedBytes+len(payload) > maxQueuedBytes {
+	for _, payload := range payloads {
+		s.queuedBytes += len(payload)
+	}
+	if s.queuedBytes > maxQueuedBytes {
 		s.queue, s.closeStatus = nil, websocket.StatusTryAgainLater
 		// Closing the transport also interrupts the blocked writer.
 		_ = s.transport.Close()
 		return
 	}
-	s.queue = append(s.queue, payload)
-	s.queuedBytes += len(payload)
+	s.queue = append(s.queue, payloads...)
 	s.startWriterLocked()
 }
 

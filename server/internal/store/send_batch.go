@@ -2,8 +2,8 @@ package store
 
 import (
 	"context"
-	"errors"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 )
 
@@ -12,19 +12,35 @@ type BatchSender interface {
 	SendBatch(ctx context.Context, batch *pgx.Batch) pgx.BatchResults
 }
 
-// LockGroupAndInsertMessage runs LockGroup and InsertMessage in one round trip; sqlc batches only
-// repetitions of one query. On a pool, the batch is one transaction that has committed on return.
-func LockGroupAndInsertMessage(ctx context.Context, sender BatchSender, arg InsertMessageParams) (InsertMessageRow, error) {
-	batch := &pgx.Batch{}
-	batch.Queue(lockGroup, arg.GroupID)
-	batch.Queue(insertMessage,
-		arg.GroupID, arg.SenderID, arg.ID, arg.ClientID, arg.Kind, arg.Text, arg.ReplyToID, arg.ViewOnce, arg.CreatedAt)
-	results := sender.SendBatch(ctx, batch)
+// InsertedBatch is the result of LockGroupAndInsertMessages.
+type InsertedBatch struct {
+	// Rows has one element per message, which is nil when the sender is not a member.
+	Rows      []*InsertMessageRow
+	MemberIDs []uuid.UUID
+}
 
-	var row InsertMessageRow
-	_, err := results.Exec()
-	if err == nil {
-		err = results.QueryRow().Scan(&row.Sequence, &row.SenderName, &row.MemberIds)
+// LockGroupAndInsertMessages runs LockGroup, InsertMessage for each of messages, and
+// AdvanceGroupRevision in one round trip; sqlc batches only repetitions of one query. On a pool,
+// the batch is one transaction that has committed on return.
+func LockGroupAndInsertMessages(
+	ctx context.Context, sender BatchSender, groupID uuid.UUID, messages []InsertMessageParams,
+) (InsertedBatch, error) {
+	inserted := InsertedBatch{Rows: make([]*InsertMessageRow, len(messages))}
+	batch := &pgx.Batch{}
+	batch.Queue(lockGroup, groupID)
+	for index, arg := range messages {
+		batch.Queue(insertMessage,
+			arg.GroupID, arg.SenderID, arg.ID, arg.ClientID, arg.Kind, arg.Text, arg.ReplyToID, arg.ViewOnce, arg.CreatedAt,
+		).Query(func(rows pgx.Rows) error {
+			if !rows.Next() {
+				return rows.Err()
+			}
+			row := &InsertMessageRow{}
+			inserted.Rows[index] = row
+			return rows.Scan(&row.Sequence, &row.SenderName)
+		})
 	}
-	return row, errors.Join(err, results.Close())
+	batch.Queue(advanceGroupRevision, groupID).QueryRow(func(row pgx.Row) error { return row.Scan(&inserted.MemberIDs) })
+	err := sender.SendBatch(ctx, batch).Close()
+	return inserted, err
 }

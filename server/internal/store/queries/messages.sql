@@ -1,9 +1,12 @@
 -- name: InsertMessage :one
--- Runs after LockGroup. It returns no row for a non-member, and sequence 0 for a repeated
--- client_id or a sender who may not post.
+-- Runs between LockGroup and AdvanceGroupRevision. It returns no row for a non-member, and
+-- sequence 0 for a repeated client_id or a sender who may not post.
 WITH sender AS (
-    SELECT groups.revision, users.display_name,
-        is_posting_allowed(groups.posting_policy, users.role, memberships.can_post) AS posting_allowed
+    SELECT users.display_name,
+        is_posting_allowed(groups.posting_policy, users.role, memberships.can_post) AS posting_allowed,
+        1 + greatest(groups.revision, (
+            SELECT messages.sequence FROM messages WHERE messages.group_id = @group_id ORDER BY messages.sequence DESC LIMIT 1
+        )) AS sequence
     FROM memberships
     JOIN groups ON groups.id = memberships.group_id
     JOIN users ON users.id = memberships.user_id
@@ -12,18 +15,23 @@ WITH sender AS (
     INSERT INTO messages (
         id, group_id, sender_id, client_id, sequence, revision, kind, text, reply_to_id, view_once, created_at
     )
-    SELECT @id, @group_id, @sender_id, @client_id, sender.revision + 1, sender.revision + 1, @kind,
+    SELECT @id, @group_id, @sender_id, @client_id, sender.sequence, sender.sequence, @kind,
         sqlc.narg(text), sqlc.narg(reply_to_id), @view_once, @created_at
     FROM sender WHERE sender.posting_allowed
     ON CONFLICT (sender_id, client_id) DO NOTHING
     RETURNING messages.sequence
-), incremented AS (
-    UPDATE groups SET revision = inserted.sequence FROM inserted WHERE groups.id = @group_id
 )
-SELECT coalesce((SELECT inserted.sequence FROM inserted), 0)::bigint AS sequence,
-    sender.display_name AS sender_name,
-    ARRAY(SELECT members.user_id FROM memberships AS members WHERE members.group_id = @group_id)::uuid[] AS member_ids
+SELECT coalesce((SELECT inserted.sequence FROM inserted), 0)::bigint AS sequence, sender.display_name AS sender_name
 FROM sender;
+
+-- name: AdvanceGroupRevision :one
+-- Returns the members, who receive the inserted messages.
+UPDATE groups
+SET revision = greatest(groups.revision, (
+    SELECT messages.sequence FROM messages WHERE messages.group_id = @id ORDER BY messages.sequence DESC LIMIT 1
+))
+WHERE groups.id = @id
+RETURNING ARRAY(SELECT memberships.user_id FROM memberships WHERE memberships.group_id = @id)::uuid[] AS member_ids;
 
 -- name: GetAttachableMedia :one
 SELECT media.kind, media.storage_key, (media.kind = ANY(groups.allowed_media))::boolean AS kind_allowed

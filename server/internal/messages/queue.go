@@ -1,0 +1,58 @@
+package messages
+
+import (
+	"slices"
+	"sync"
+
+	"github.com/google/uuid"
+
+	"porchlight/server/api"
+	"porchlight/server/internal/store"
+)
+
+// maxBatchSize bounds the frames that one commit queues on a socket.
+const maxBatchSize = 32
+
+// pendingSend is a validated message that is waiting for its commit.
+type pendingSend struct {
+	params  store.InsertMessageParams
+	mediaID *uuid.UUID
+	reply   func(api.Message, error)
+}
+
+// hasReferences reports whether the send can be rolled back, and so needs its own transaction.
+func (p pendingSend) hasReferences() bool { return p.params.ReplyToID != nil || p.mediaID != nil }
+
+// sendQueue holds the pending sends of each group in arrival order. Those that arrive during one
+// commit share the next, so nothing waits on a timer.
+type sendQueue struct {
+	mutex sync.Mutex
+	// sendsByGroup has a key for exactly as long as the group has a writer goroutine.
+	sendsByGroup map[uuid.UUID][]pendingSend
+}
+
+// push returns true when the caller must start the group's writer.
+func (q *sendQueue) push(send pendingSend) (needsWriter bool) {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	sends, hasWriter := q.sendsByGroup[send.params.GroupID]
+	q.sendsByGroup[send.params.GroupID] = append(sends, send)
+	return !hasWriter
+}
+
+// takeBatch removes the oldest sends that can share a transaction. An empty result ends the writer.
+func (q *sendQueue) takeBatch(groupID uuid.UUID) []pendingSend {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	sends := q.sendsByGroup[groupID]
+	if len(sends) == 0 {
+		delete(q.sendsByGroup, groupID)
+		return nil
+	}
+	batchSize := min(len(sends), maxBatchSize)
+	if index := slices.IndexFunc(sends[:batchSize], pendingSend.hasReferences); index >= 0 {
+		batchSize = max(index, 1)
+	}
+	q.sendsByGroup[groupID] = sends[batchSize:]
+	return sends[:batchSize]
+}
