@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"porchlight/server/internal/store"
 )
@@ -38,11 +39,12 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 }
 
 // prepareConnection refuses any encoding but UTF8, because the others reject emoji or count lengths
-// in bytes. It also makes timestamps scan as UTC.
+// in bytes. It also makes timestamps scan as UTC, and UUIDs skip their text form.
 func prepareConnection(_ context.Context, connection *pgx.Conn) error {
 	if encoding := connection.PgConn().ParameterStatus("server_encoding"); encoding != "UTF8" {
 		return fmt.Errorf("database encoding is %s; create the database with `createdb --encoding UTF8 --template template0`", encoding)
 	}
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

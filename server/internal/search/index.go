@@ -51,21 +51,28 @@ func indexBatch(ctx context.Context, queries *store.Queries, groupID uuid.UUID) 
 	if err != nil {
 		return false, err
 	}
+	if err := queries.ConfigureSearchPlanner(ctx); err != nil {
+		return false, err
+	}
 	rows, err := queries.ListUnindexedMessages(ctx, store.ListUnindexedMessagesParams{
 		GroupID: groupID, AfterRevision: group.SearchRevision, RowLimit: indexBatchSize,
 	})
 	if err != nil {
 		return false, err
 	}
-	documents := store.InsertSearchDocumentsParams{GroupID: groupID}
+	documents := make([]store.InsertSearchDocumentsParams, 0, len(rows))
 	for _, row := range rows {
-		if words := splitWords(row.Content); len(words) > 0 {
-			documents.MessageIds = append(documents.MessageIds, row.ID)
-			documents.Contents = append(documents.Contents, strings.Join(words, " "))
-			documents.CreationTimes = append(documents.CreationTimes, row.CreatedAt)
+		if words := splitWords(row.Content); len(words) > 0 && !row.HasDocument {
+			documents = append(documents, store.InsertSearchDocumentsParams{
+				MessageID: row.ID,
+				GroupID:   groupID,
+				Content:   strings.Join(words, " "),
+				CreatedAt: row.CreatedAt,
+				Keys:      buildDocumentKeys(groupID, words),
+			})
 		}
 	}
-	if err := queries.InsertSearchDocuments(ctx, documents); err != nil {
+	if _, err := queries.InsertSearchDocuments(ctx, documents); err != nil {
 		return false, err
 	}
 	indexedRevision := group.Revision

@@ -2,7 +2,6 @@ package search
 
 import (
 	"fmt"
-	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -13,31 +12,22 @@ import (
 	"porchlight/server/internal/apperror"
 )
 
-// maxGramLength is the longest substring that build_search_keys indexes.
-const maxGramLength = 3
-
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 // query matches the documents that contain each of its words, in any order.
 type query struct {
 	// patterns are the LIKE patterns that decide a match.
 	patterns []string
-	// grams are the index keys that every match has.
-	grams []string
+	// keys are the index keys that every match has.
+	keys []int32
 }
 
 func parseQuery(text string) query {
-	var parsed query
-	for _, word := range splitWords(text) {
+	words := splitWords(text)
+	parsed := query{keys: buildQueryKeys(words)}
+	for _, word := range words {
 		parsed.patterns = append(parsed.patterns, "%"+likeEscaper.Replace(word)+"%")
-		characters := []rune(word)
-		gramLength := min(maxGramLength, len(characters))
-		for start := range len(characters) - gramLength + 1 {
-			parsed.grams = append(parsed.grams, string(characters[start:start+gramLength]))
-		}
 	}
-	slices.Sort(parsed.grams)
-	parsed.grams = slices.Compact(parsed.grams)
 	return parsed
 }
 

@@ -109,10 +109,15 @@ func findMessageIDs(
 	if err != nil || len(messageIDs) == rowLimit {
 		return messageIDs, err
 	}
+	groupKeys := make([]int32, len(groupIDs))
+	for index, groupID := range groupIDs {
+		groupKeys[index] = buildGroupKey(groupID)
+	}
 	return queries.SearchAllDocuments(ctx, store.SearchAllDocumentsParams{
 		GroupIds:   groupIDs,
 		Patterns:   parsed.patterns,
-		Grams:      parsed.grams,
+		QueryKeys:  parsed.keys,
+		GroupKeys:  groupKeys,
 		BeforeTime: position.createdAt,
 		BeforeID:   position.messageID,
 		RowLimit:   rowLimit,

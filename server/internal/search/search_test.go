@@ -113,7 +113,7 @@ func TestSearchFindsMessageOlderThanTheRecentScan(t *testing.T) {
 		FROM generate_series(2, 10001) AS sequence`, family.GroupID, family.Ana.UserID, apptest.StartTime.Add(time.Hour))
 	require.NoError(t, err)
 
-	for _, query := range []string{"子", "饺子", "ecip"} {
+	for _, query := range []string{"子", "饺子", "ecip", "ecipe", "recipe 子"} {
 		require.Equal(t, []string{"饺子 recipe"}, findTexts(family.Cleo, query), query)
 	}
 }
