@@ -8,6 +8,7 @@ import (
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
@@ -36,6 +37,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// Duration runs from sending the request to the last byte of Body.
+	Duration time.Duration
 
 	t testing.TB
 }
@@ -83,12 +86,13 @@ func (c *Client) NewRequest(method, path string, body io.Reader) *http.Request {
 func (c *Client) Send(request *http.Request) *Response {
 	t := c.server.t
 	t.Helper()
+	startTime := time.Now()
 	httpResponse, err := http.DefaultClient.Do(request)
 	require.NoError(t, err)
 	defer func() { require.NoError(t, httpResponse.Body.Close()) }()
 	body, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
-	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, t: t}
+	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, Duration: time.Since(startTime), t: t}
 	response.validate(request)
 	return response
 }

@@ -72,11 +72,18 @@ func (s *Socket) WriteMessage(groupID uuid.UUID, fields Object) {
 	s.Write("message.send", message)
 }
 
-// ReadFrame returns the next frame.
-func (s *Socket) ReadFrame() Frame {
+// ReadPayload returns the next frame without validating it.
+func (s *Socket) ReadPayload() []byte {
 	s.t.Helper()
 	payload, err := s.readPayload()
 	require.NoError(s.t, err)
+	return payload
+}
+
+// ReadFrame returns the next frame.
+func (s *Socket) ReadFrame() Frame {
+	s.t.Helper()
+	payload := s.ReadPayload()
 	contract, err := loadFrameContract()
 	require.NoError(s.t, err)
 	var document any
