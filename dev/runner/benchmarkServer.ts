@@ -12,7 +12,8 @@ async function runServerBenchmarks(): Promise<void> {
     '-timeout=30m',
     '-p=1',
   ];
-  await runGo(['test', ...flags, './internal/benchmarks', './internal/media'], { DATABASE_URL });
+  const packages = ['./internal/benchmarks', './internal/media', './internal/systemtest'];
+  await runGo(['test', ...flags, ...packages], { DATABASE_URL });
 }
 
 runServerBenchmarks().catch(exitWithError);

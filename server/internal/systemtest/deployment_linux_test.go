@@ -20,12 +20,12 @@ import (
 
 // deployment runs the binary with nothing but its environment variables.
 type deployment struct {
-	t           *testing.T
+	t           testing.TB
 	environment config.Environment
 	mail        *mailtest.Server
 }
 
-func newDeployment(t *testing.T, databaseURL, smtpSecurity string) *deployment {
+func newDeployment(t testing.TB, databaseURL, smtpSecurity string) *deployment {
 	t.Helper()
 	mailServer := mailtest.StartServerWithSecurity(t, smtpSecurity)
 	environment := config.Environment{

@@ -13,13 +13,13 @@ import (
 
 // process is a child that logs to a file and is killed at the end of the test.
 type process struct {
-	t       *testing.T
+	t       testing.TB
 	command *exec.Cmd
 	logPath string
 	exited  chan struct{}
 }
 
-func startProcess(t *testing.T, command *exec.Cmd) *process {
+func startProcess(t testing.TB, command *exec.Cmd) *process {
 	t.Helper()
 	logFile, err := os.Create(filepath.Join(t.TempDir(), "output.log"))
 	require.NoError(t, err)
