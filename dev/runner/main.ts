@@ -12,6 +12,7 @@ import { pendingInvitee, testLogins } from '../testLogins';
 import { createDatabaseIfMissing, dropDatabase, resolveDatabaseUrl } from './database';
 import { DevServer } from './DevServer';
 import { buildServerBinaries } from './go';
+import { listLanAddresses, startLanRelay } from './lanRelay';
 import { requireFreePort } from './ports';
 import { exitWithError, stopWithThisProcess } from './processes';
 import { findInvitationCode, seedOnce } from './seedOnce';
@@ -49,7 +50,11 @@ function printRows(rows: (string[] | false)[]): void {
 
 async function startDevelopment(): Promise<void> {
   const { values: flags } = parseArgs({
-    options: { 'no-phone': { type: 'boolean' }, reset: { type: 'boolean' } },
+    options: {
+      'no-phone': { type: 'boolean' },
+      lan: { type: 'boolean' },
+      reset: { type: 'boolean' },
+    },
   });
   const servesPhone = !flags['no-phone'];
   await requireFreePort(settings.apiPort, 'API_PORT');
@@ -74,6 +79,8 @@ async function startDevelopment(): Promise<void> {
   await seedOnce(options);
   const server = new DevServer({ ...options, onOutput: text => process.stdout.write(text) });
   await server.start();
+  const lanAddresses = flags.lan ? listLanAddresses() : [];
+  for (const address of lanAddresses) await startLanRelay(address, settings.apiPort, server.url);
 
   const previewUrl = await startPreview(server);
   console.log('Bundling the app. The first run takes a minute or two…');
@@ -84,6 +91,7 @@ async function startDevelopment(): Promise<void> {
   printRows([
     ['Preview', previewUrl],
     ['Server', server.url],
+    ...lanAddresses.map(address => ['Server (LAN)', `http://${address}:${settings.apiPort}`]),
     servesPhone && ['Metro (phone)', `http://localhost:${settings.metroPort}`],
   ]);
   printRows([
