@@ -4,6 +4,7 @@ const untranspiledPackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@shopify/flash-list',
   'nativewind',
   'standard-navigation',
