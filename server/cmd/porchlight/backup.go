@@ -22,7 +22,7 @@ func newBackupCommand(environment config.Environment) *cli.Command {
 		Usage:     "write an age-encrypted archive of the database and media, also while serving",
 		Arguments: []cli.Argument{&cli.StringArgs{Name: "file", UsageText: "FILE", Min: 1, Max: 1}},
 		Flags: []cli.Flag{
-			&cli.StringSliceFlag{Name: "recipient", Usage: "age public key to encrypt to, instead of " + passphraseVariable},
+			&cli.StringSliceFlag{Name: "recipient", Usage: "post-quantum age public key to encrypt to, instead of " + passphraseVariable},
 		},
 		Action: refuseExtraArguments(func(ctx context.Context, command *cli.Command) error {
 			recipients, err := loadRecipients(environment, command.StringSlice("recipient"))
@@ -57,9 +57,9 @@ func newArchiver(environment config.Environment, command *cli.Command) (*backup.
 
 func loadRecipients(environment config.Environment, publicKeys []string) ([]age.Recipient, error) {
 	if len(publicKeys) > 0 {
-		recipients, err := age.ParseRecipients(strings.NewReader(strings.Join(publicKeys, "\n")))
+		recipients, err := age.ParsePostQuantumRecipients(strings.NewReader(strings.Join(publicKeys, "\n")))
 		if err != nil {
-			return nil, fmt.Errorf("--recipient must be an age public key (age1…): %w", err)
+			return nil, fmt.Errorf("--recipient must be a public key from `age-keygen -pq` (age1pq1…): %w", err)
 		}
 		return recipients, nil
 	}

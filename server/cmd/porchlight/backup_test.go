@@ -16,7 +16,7 @@ import (
 
 func TestBackupToARecipientRestoresWithItsIdentityFile(t *testing.T) {
 	family := apptest.CreateFamily(t)
-	identity, err := age.GenerateX25519Identity()
+	identity, err := age.GenerateHybridIdentity()
 	require.NoError(t, err)
 	path, identityPath := filepath.Join(t.TempDir(), "family backup.age"), filepath.Join(t.TempDir(), "key.txt")
 	require.NoError(t, os.WriteFile(identityPath, []byte("# created by age-keygen\r\n"+identity.String()+"\r\n"), 0o600))

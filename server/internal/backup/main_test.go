@@ -28,14 +28,14 @@ type fixture struct {
 
 	t              *testing.T
 	path           string
-	identity       *age.X25519Identity
+	identity       *age.HybridIdentity
 	source, target *backup.Archiver
 }
 
 func startFixture(t *testing.T) *fixture {
 	t.Helper()
 	family := apptest.CreateFamily(t)
-	identity, err := age.GenerateX25519Identity()
+	identity, err := age.GenerateHybridIdentity()
 	require.NoError(t, err)
 	newArchiver := func(databaseURL, mediaDirectory string) *backup.Archiver {
 		storage := config.Storage{Database: config.Database{DatabaseURL: databaseURL}, MediaDirectory: mediaDirectory}

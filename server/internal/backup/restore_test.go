@@ -112,7 +112,7 @@ func TestRestoreNamesAWrongKey(t *testing.T) {
 	f := startFixture(t)
 	f.createBackup()
 	var err error
-	f.identity, err = age.GenerateX25519Identity()
+	f.identity, err = age.GenerateHybridIdentity()
 	require.NoError(t, err)
 
 	assert.ErrorContains(t, f.restoreBackup(), "does not open this archive")

@@ -69,7 +69,8 @@ func TestVideoOf100MiBPassesThroughCaddy(t *testing.T) {
 	video := apptest.Decode[api.Media](ana.Send(ana.NewUploadRequest(upload)), http.StatusCreated)
 
 	ana.SendMedia(video, nil)
-	assert.Equal(t, 104_857_600, len(ana.Get("/media/"+video.ID.String()+"/stream").RequireStatus(http.StatusOK).Body))
+	receivedBytes := len(ana.Get("/media/" + video.ID.String() + "/stream").RequireStatus(http.StatusOK).Body)
+	assert.Equal(t, 104_857_600, receivedBytes)
 }
 
 func TestRefusalOfALargerVideoPassesThroughCaddy(t *testing.T) {
