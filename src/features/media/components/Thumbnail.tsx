@@ -26,9 +26,11 @@ export function Thumbnail({ uri, media, hasCenterControl }: ThumbnailProps): Rea
       {isVideo && (
         <View className="absolute bottom-1.5 left-1.5 flex-row items-center gap-1 rounded-full bg-media-overlay px-2 py-1">
           <Icon name="videocam" size={13} color="onMedia" />
-          <Text variant="captionStrong" color="onMedia">
-            {formatDuration(media.durationSec ?? 0)}
-          </Text>
+          {media.durationSec ? (
+            <Text variant="captionStrong" color="onMedia">
+              {formatDuration(media.durationSec)}
+            </Text>
+          ) : null}
         </View>
       )}
     </View>

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getErrorText, type Group } from '@shared/api';
 import { showErrorToast } from '@shared/components';
@@ -24,7 +23,6 @@ interface AttachmentPicker {
 
 /** Opens a picker, and then the preview of what the user chose. */
 export function useAttachmentPicker(group: Group): AttachmentPicker {
-  const { t } = useTranslation('media');
   const platform = usePlatform();
   const navigation = useAppNavigation();
   const isMountedRef = useRef(false);
@@ -40,9 +38,9 @@ export function useAttachmentPicker(group: Group): AttachmentPicker {
     mutationFn: (request: PickRequest) => pickAttachments(platform, request, group.allowedMedia),
     onSuccess: outcome => {
       if (outcome.status !== 'ready') return;
-      const { attachments, skippedCount } = outcome;
+      const { attachments, warning } = outcome;
       if (!isMountedRef.current) return deleteAttachments(platform.files, attachments);
-      if (skippedCount > 0) showErrorToast(t('attach.skipped', { count: skippedCount }));
+      if (warning) showErrorToast(warning);
       navigation.navigate('AttachmentPreview', { groupId: group.id, attachments });
     },
     onError: error => showErrorToast(getErrorText(error)),

@@ -70,7 +70,7 @@ function readBlob(blob: Blob, method: 'readAsText' | 'readAsDataURL'): Promise<s
   });
 }
 
-/** Reads the response of `route` into memory, without touching the disk. */
+/** Reads the response of `route` into memory, off the disk. Aborting `signal` releases it. */
 export async function fetchBlob(
   { api }: Services,
   route: string,
@@ -83,6 +83,8 @@ export async function fetchBlob(
     // The error code of a 410 is inside the blob, where the API client cannot read it.
     validateStatus: responseStatus => responseStatus === 200 || responseStatus === 410,
   });
+  // React Native holds a blob's bytes in native memory until `close` or garbage collection.
+  signal.addEventListener('abort', () => (data as { close?: () => void }).close?.());
   if (status === 200) return data;
   throw createTransferError({ status, body: await readBlob(data, 'readAsText') });
 }

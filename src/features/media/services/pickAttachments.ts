@@ -23,7 +23,8 @@ export interface PickRequest {
 }
 
 export type PickOutcome =
-  | { status: 'ready'; attachments: Attachment[]; skippedCount: number }
+  /** `warning` tells the user why some of the chosen files were left out. */
+  | { status: 'ready'; attachments: Attachment[]; warning?: string }
   | { status: 'refused'; refusal: Refusal }
   | { status: 'denied' }
   | { status: 'cancelled' };
@@ -83,13 +84,20 @@ async function prepareAttachment(platform: Platform, file: PickedFile): Promise<
 
 async function prepareAttachments(platform: Platform, files: PickedFile[]): Promise<PickOutcome> {
   const attachments: Attachment[] = [];
+  // Old Android pickers ignore the maximum count.
+  const acceptedFiles = files.slice(0, MAX_PHOTO_COUNT);
   // One at a time, because each decoded photo takes tens of megabytes.
-  for (const file of files) {
+  for (const file of acceptedFiles) {
     await prepareAttachment(platform, file).then(result => attachments.push(result), logError);
   }
-  return attachments.length === 0
-    ? { status: 'refused', refusal: createRefusal(t('media:refusal.unreadable')) }
-    : { status: 'ready', attachments, skippedCount: files.length - attachments.length };
+  if (attachments.length === 0) {
+    return { status: 'refused', refusal: createRefusal(t('media:refusal.unreadable')) };
+  }
+  const count = acceptedFiles.length - attachments.length;
+  let warning = count > 0 ? t('media:attach.skipped', { count }) : undefined;
+  if (files.length > MAX_PHOTO_COUNT)
+    warning = t('media:attach.tooMany', { limit: MAX_PHOTO_COUNT });
+  return { status: 'ready', attachments, warning };
 }
 
 /**
@@ -103,8 +111,11 @@ export async function pickAttachments(
 ): Promise<PickOutcome> {
   const result = await openPicker(platform, request);
   if (result.status === 'unavailable') {
-    const title = t(`media:refusal.${request.source}UnavailableTitle`);
-    return { status: 'refused', refusal: { title, message: t('media:refusal.unavailable') } };
+    const key = `media:refusal.unavailable.${request.source}` as const;
+    return {
+      status: 'refused',
+      refusal: { title: t(`${key}.title`), message: t(`${key}.message`) },
+    };
   }
   if (result.status !== 'picked') return result;
   try {

@@ -39,12 +39,13 @@ export function validateFile(file: PickedFile, allowedMedia: MediaKind[]): Refus
   if (!VIDEO_MIME_TYPES.includes(file.mimeType)) {
     return createRefusal(t('errors.media_type_unsupported'));
   }
-  if (durationSec > MAX_VIDEO_DURATION_SEC) {
+  // A camera that stops at the limit overshoots it by a few frames.
+  if (Math.round(durationSec) > MAX_VIDEO_DURATION_SEC) {
     return {
       title: t('media:refusal.tooLongTitle'),
       message: t('media:refusal.tooLong', {
         fileName,
-        duration: formatDuration(Math.ceil(durationSec)),
+        duration: formatDuration(durationSec),
         minuteCount: MAX_VIDEO_DURATION_SEC / 60,
       }),
     };

@@ -29,6 +29,7 @@ export function SwipePager<Item extends { id: string }>(
   const lastIndex = items.length - 1;
   const offsetX = useSharedValue(-index * pageStride);
   const offsetY = useSharedValue(0);
+  const touchStart = useSharedValue({ x: 0, y: 0 });
   const isHorizontal = useSharedValue(false);
   const offsetStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0.3, 1 - Math.abs(offsetY.get()) / 500),
@@ -44,8 +45,11 @@ export function SwipePager<Item extends { id: string }>(
       Gesture.Pan()
         .enabled(isEnabled)
         .maxPointers(1)
-        .onStart(({ velocityX, velocityY }) => {
-          isHorizontal.set(Math.abs(velocityX) > Math.abs(velocityY));
+        // Translation counts from activation, so the axis uses the touch's first position.
+        .onBegin(({ absoluteX, absoluteY }) => touchStart.set({ x: absoluteX, y: absoluteY }))
+        .onStart(({ absoluteX, absoluteY }) => {
+          const { x, y } = touchStart.get();
+          isHorizontal.set(Math.abs(absoluteX - x) > Math.abs(absoluteY - y));
         })
         .onUpdate(({ translationX, translationY }) => {
           if (!isHorizontal.get()) return offsetY.set(translationY);
@@ -75,6 +79,7 @@ export function SwipePager<Item extends { id: string }>(
       onClose,
       onIndexChange,
       pageStride,
+      touchStart,
     ],
   );
 
