@@ -4,6 +4,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"runtime/debug"
 
 	"github.com/urfave/cli/v3"
 
@@ -14,6 +15,9 @@ import (
 	"porchlight/server/internal/sms"
 )
 
+// defaultGCPercent is half of Go's default. The heap is small, so the extra collections are cheap.
+const defaultGCPercent = 50
+
 func newServeCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
 		Name:  "serve",
@@ -22,6 +26,9 @@ func newServeCommand(environment config.Environment) *cli.Command {
 			configuration, err := config.Load[config.Production](environment)
 			if err != nil {
 				return err
+			}
+			if environment["GOGC"] == "" {
+				debug.SetGCPercent(defaultGCPercent)
 			}
 			dependencies := app.Dependencies{
 				Config: configuration.Server,

@@ -40,19 +40,26 @@ func (q *sendQueue) push(send pendingSend) (needsWriter bool) {
 	return !hasWriter
 }
 
-// takeBatch removes the oldest sends that can share a transaction. An empty result ends the writer.
+// takeBatch removes the oldest sends that can share a transaction.
 func (q *sendQueue) takeBatch(groupID uuid.UUID) []pendingSend {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
 	sends := q.sendsByGroup[groupID]
-	if len(sends) == 0 {
-		delete(q.sendsByGroup, groupID)
-		return nil
-	}
 	batchSize := min(len(sends), maxBatchSize)
 	if index := slices.IndexFunc(sends[:batchSize], pendingSend.hasReferences); index >= 0 {
 		batchSize = max(index, 1)
 	}
 	q.sendsByGroup[groupID] = sends[batchSize:]
 	return sends[:batchSize]
+}
+
+// removeIfEmpty returns true when the group's writer must end.
+func (q *sendQueue) removeIfEmpty(groupID uuid.UUID) bool {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	if len(q.sendsByGroup[groupID]) > 0 {
+		return false
+	}
+	delete(q.sendsByGroup, groupID)
+	return true
 }

@@ -76,9 +76,13 @@ func (s *Service) prepareSend(caller session.Caller, groupID uuid.UUID, request 
 }
 
 func (s *Service) drainSends(groupID uuid.UUID) {
-	for batch := s.sends.takeBatch(groupID); len(batch) > 0; batch = s.sends.takeBatch(groupID) {
-		for index, result := range s.commitBatch(groupID, batch) {
-			batch[index].reply(result.message.buildForViewer(batch[index].params.SenderID), result.err)
+	for hasMore := true; hasMore; hasMore = !s.sends.removeIfEmpty(groupID) {
+		s.writerSlots <- struct{}{}
+		batch := s.sends.takeBatch(groupID)
+		results := s.commitBatch(groupID, batch)
+		<-s.writerSlots
+		for index, send := range batch {
+			send.reply(results[index].message.buildForViewer(send.params.SenderID), results[index].err)
 		}
 	}
 }

@@ -36,6 +36,9 @@ type Service struct {
 	files       FileRemover
 	sendLimiter *ratelimit.Limiter[uuid.UUID]
 	sends       sendQueue
+	// writerSlots has one slot per database connection. A writer takes its batch only once it has a
+	// slot, so that the batch includes the sends that arrived during the wait.
+	writerSlots chan struct{}
 	// lastTypingTimes maps a device id to the time of its last accepted typing.start.
 	lastTypingTimes sync.Map
 	// groupMutexes is indexed by the last byte of a group's random id.
@@ -54,6 +57,7 @@ func NewService(
 		files:       files,
 		sendLimiter: ratelimit.New[uuid.UUID](clock, messagesPerMinute),
 		sends:       sendQueue{sendsByGroup: map[uuid.UUID][]pendingSend{}},
+		writerSlots: make(chan struct{}, pool.Config().MaxConns),
 	}
 }
 

@@ -10,7 +10,9 @@ import (
 )
 
 const (
-	socketBufferSize     = 512
+	readBufferSize = 512
+	// The write buffer needs to hold only a control frame; data frames use a coalescing buffer.
+	writeBufferSize      = 128
 	coalescingBufferSize = 16 << 10
 )
 
@@ -31,20 +33,27 @@ type transport struct {
 func (t *transport) Write(data []byte) (int, error) {
 	t.mutex.Lock()
 	defer t.mutex.Unlock()
-	if err := t.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
-		return 0, err
-	}
 	if t.buffer != nil {
 		return t.buffer.Write(data)
 	}
-	return t.Conn.Write(data)
+	return deadlineWriter{t.Conn}.Write(data)
+}
+
+// deadlineWriter limits each system call to writeTimeout.
+type deadlineWriter struct{ net.Conn }
+
+func (w deadlineWriter) Write(data []byte) (int, error) {
+	if err := w.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
+		return 0, err
+	}
+	return w.Conn.Write(data)
 }
 
 // coalesceWrites buffers what write writes, and flushes it. Calls must not overlap.
 func (t *transport) coalesceWrites(write func() error) error {
 	buffer := coalescingBuffers.Get().(*bufio.Writer)
 	defer coalescingBuffers.Put(buffer)
-	buffer.Reset(t.Conn)
+	buffer.Reset(deadlineWriter{t.Conn})
 	t.mutex.Lock()
 	t.buffer = buffer
 	t.mutex.Unlock()
@@ -73,8 +82,8 @@ func (w *upgradeWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 	reader := buffers.Reader
 	// Keep the original reader when it already holds the client's first frame.
 	if reader.Buffered() == 0 {
-		reader = bufio.NewReaderSize(w.transport, socketBufferSize)
+		reader = bufio.NewReaderSize(w.transport, readBufferSize)
 	}
-	writer := bufio.NewWriterSize(w.transport, socketBufferSize)
+	writer := bufio.NewWriterSize(w.transport, writeBufferSize)
 	return w.transport, bufio.NewReadWriter(reader, writer), nil
 }
