@@ -20,8 +20,8 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** The defaults of React Native's Gradle plugin and of its Xcode script. */
-const HERMESC_FLAGS = { android: ['-O', '-output-source-map'], ios: ['-O'] };
+/** Gradle's defaults. Xcode uses the same, because ios/.xcode.env sets SOURCEMAP_FILE. */
+const HERMESC_FLAGS = ['-O', '-output-source-map'];
 
 function compileBytecode(platform: PhonePlatform, bundlePath: string): number {
   const hermescPath = HERMESC_PATHS[process.platform];
@@ -29,7 +29,7 @@ function compileBytecode(platform: PhonePlatform, bundlePath: string): number {
   const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
   execFileSync(
     resolveProjectPath('node_modules/hermes-compiler/hermesc', hermescPath),
-    ['-w', '-emit-binary', ...HERMESC_FLAGS[platform], '-out', bytecodePath, bundlePath],
+    ['-w', '-emit-binary', ...HERMESC_FLAGS, '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
   return statSync(bytecodePath).size;

@@ -1,4 +1,4 @@
-import { PBXBuildFile, XcodeProject } from '@bacons/xcode';
+import { PBXFileReference, XcodeProject } from '@bacons/xcode';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
@@ -69,8 +69,9 @@ export function checkIosProject(): string {
   assert.equal(target.getDefaultBuildSetting('MARKETING_VERSION'), version);
 
   const builtPaths = [target.getSourcesBuildPhase(), target.getResourcesBuildPhase()]
-    .flatMap(phase => phase.props.files.filter(file => PBXBuildFile.is(file)))
-    .map(file => resolveProjectPath('ios', file.props.fileRef?.getRealPath() ?? ''));
+    .flatMap(phase => phase.props.files.map(file => file.props.fileRef))
+    .filter(reference => PBXFileReference.is(reference))
+    .map(reference => resolveProjectPath('ios', reference.getRealPath()));
   for (const builtPath of builtPaths) assert(existsSync(builtPath), `${builtPath} is missing`);
   const expectedPaths = [
     ...listFiles('ios/Porchlight', /\.(swift|mm|storyboard|xcprivacy|xcassets)$/),
