@@ -24,7 +24,6 @@ require (
 	github.com/riverqueue/river/riverdriver/riverpgxv5 v0.53.0
 	github.com/robfig/cron/v3 v3.0.1
 	github.com/stretchr/testify v1.12.1
-	github.com/tidwall/cities v0.1.0
 	github.com/urfave/cli/v3 v3.17.1
 	github.com/vgarvardt/pgx-google-uuid/v5 v5.6.0
 	github.com/wneessen/go-mail v0.8.1

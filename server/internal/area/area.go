@@ -1,21 +1,9 @@
-// Package area computes with approximate locations. It names them offline, from Josh Baker's
-// public-domain table of 10,000 cities (github.com/tidwall/cities).
+// Package area computes with approximate locations, and names them offline.
 package area
 
-import (
-	"math"
+import "math"
 
-	"github.com/tidwall/cities"
-)
-
-const (
-	earthRadiusKm = 6371.0088
-	// Beyond maxCityDistanceKm an area has no name, because "near" would mislead.
-	maxCityDistanceKm = 150
-	// Rounding moves a point by up to 8 km, so a suburb that is this much nearer than its city is
-	// no better a name.
-	suburbMarginKm = 12
-)
+const earthRadiusKm = 6371.0088
 
 // Area is a position in degrees.
 type Area struct {
@@ -39,29 +27,4 @@ func (a Area) ComputeDistanceKm(other Area) float64 {
 	haversine := latitudeSine*latitudeSine +
 		math.Cos(a.Latitude*radiansPerDegree)*math.Cos(other.Latitude*radiansPerDegree)*longitudeSine*longitudeSine
 	return 2 * earthRadiusKm * math.Asin(math.Sqrt(min(1, haversine)))
-}
-
-// FindCityName returns the name of a city near a, or nil when the table has none.
-func (a Area) FindCityName() *string {
-	var nearest cities.City
-	nearestDistance := math.Inf(1)
-	for _, city := range cities.Cities {
-		if distance := a.computeCityDistanceKm(city); distance < nearestDistance {
-			nearest, nearestDistance = city, distance
-		}
-	}
-	if nearestDistance > maxCityDistanceKm {
-		return nil
-	}
-	// The table lists the cities of a country by descending population.
-	for _, city := range cities.Cities {
-		if city.Country == nearest.Country && a.computeCityDistanceKm(city) <= nearestDistance+suburbMarginKm {
-			return &city.City
-		}
-	}
-	return &nearest.City
-}
-
-func (a Area) computeCityDistanceKm(city cities.City) float64 {
-	return a.ComputeDistanceKm(Area{Latitude: city.Latitude, Longitude: city.Longitude})
 }

@@ -23,6 +23,26 @@ func TestAreaIsNamedAfterTheCityAndNotASuburb(t *testing.T) {
 	}
 }
 
+func TestCitiesOfEveryRegionAreNamed(t *testing.T) {
+	t.Parallel()
+	for expected, position := range map[string]area.Area{
+		"Singapore": area.Round(1.35, 103.82),
+		"Cairo":     area.Round(30.04, 31.24),
+		"Dubai":     area.Round(25.2, 55.27),
+		"Taipei":    area.Round(25.03, 121.56),
+		"Belgrade":  area.Round(44.79, 20.45),
+		"Kinshasa":  area.Round(-4.4, 15.3),
+		"Billings":  area.Round(45.78, -108.5),
+	} {
+		assert.Equal(t, expected, *position.FindCityName())
+	}
+}
+
+func TestCityNameKeepsItsAccents(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, new("São Paulo"), area.Round(-23.55, -46.63).FindCityName())
+}
+
 func TestOpenOceanHasNoName(t *testing.T) {
 	t.Parallel()
 	assert.Nil(t, area.Round(30, -45).FindCityName())
