@@ -155,9 +155,9 @@ func applyUpdate(group store.Group, update api.GroupUpdate) (_ store.Group, err 
 	return group, nil
 }
 
-// normalizeName trims name and replaces each run of white space, line breaks included, by a space.
+// normalizeName returns name as one clean line, or `invalid_request`.
 func normalizeName(name string) (string, error) {
-	name = strings.Join(strings.Fields(name), " ")
+	name = usertext.CleanLine(name)
 	if name == "" {
 		return "", apperror.New(api.ErrorCodeInvalidRequest, "name must not be blank")
 	}

@@ -38,6 +38,12 @@ func TestCreateRefusesBlankName(t *testing.T) {
 	family.Ana.Post("/admin/groups", object{"name": "  "}).RequireError(400, "invalid_request")
 }
 
+func TestCreateRefusesInvisibleName(t *testing.T) {
+	family := apptest.CreateFamily(t)
+
+	family.Ana.Post("/admin/groups", object{"name": "\u200b\u200e"}).RequireError(400, "invalid_request")
+}
+
 func TestCreateWithUnknownMemberStoresNothing(t *testing.T) {
 	family := apptest.CreateFamily(t)
 
