@@ -1,5 +1,5 @@
 import { expect, getSeedAssetPath, scene, seededScene } from '../support';
-import { openChat } from '../support/chat';
+import { openChat, scrollMessages } from '../support/chat';
 import {
   createPdf,
   getControl,
@@ -71,6 +71,7 @@ scene('bubbles and documents', async ({ admin, createPerson, server, openApp, ca
   await theo.sendFile(group, VIDEO_PATH, VIDEO_FRAME);
   await admin.sendFile(group, getSeedAssetPath('cat.jpg'));
   await expect(page.getByRole('button', { name: 'Photo from Elena' }).last()).toBeVisible();
+  await scrollMessages(page, 2000);
   await capture(page, 'pictures');
 
   await page.route('**/gallery?section=visual*', route => route.abort());

@@ -97,9 +97,12 @@ export function MessageAttachment(props: MessageAttachmentProps): ReactElement {
 
   return (
     <View
-      className={clsx(isTimeInline && 'flex-row items-end', isPicture && hasHeader && 'pt-1.5')}
+      className={clsx(
+        isTimeInline && 'flex-row flex-wrap items-end justify-end',
+        isPicture && hasHeader && 'pt-1.5',
+      )}
     >
-      <View className={clsx(isTimeInline && 'shrink grow')}>
+      <View className={clsx(isTimeInline && 'max-w-full shrink grow')}>
         <View aria-hidden={openLabel !== undefined}>{element}</View>
         {/* A sibling, so that `element` stays mounted when an outbox entry becomes a message. */}
         {openLabel !== undefined && (
