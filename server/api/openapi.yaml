@@ -4,7 +4,8 @@ info:
     title: Porchlight API,
     version: 0.1.0,
     description: 'Every response has `Cache-Control: no-store`.
-      A 401 means only that the session ended. To a non-member, a group and its content are 404.',
+      A 401 means only that the session ended. To a non-member, a group and its content are 404.
+      In a request, null for an optional field that is not nullable means the same as omitting it.',
   }
 security:
   - sessionToken: []

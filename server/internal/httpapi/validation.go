@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"io"
 	"net/http"
 	"strings"
 
@@ -16,15 +17,17 @@ import (
 // maxJSONBodyBytes fits 4,000 code points that are each escaped as a surrogate pair.
 const maxJSONBodyBytes = 64 << 10
 
-// validateRequest checks parameters and a JSON body against the contract. A multipart body is
-// streamed, so its handler validates and limits it.
+// validateRequest checks parameters and a JSON body against the contract. An empty JSON body reads
+// as {}. A multipart body is streamed, so its handler validates and limits it.
 func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Route) error {
 	if hasTag(route, "socket") && !strings.EqualFold(r.Header.Get("Upgrade"), "websocket") {
 		return apperror.New(api.ErrorCodeInvalidRequest, "header Upgrade must be websocket; a proxy must forward it")
 	}
-	requestBody := route.Operation.RequestBody
-	hasJSONBody := requestBody != nil && requestBody.Value.Content["application/json"] != nil
-	if hasJSONBody {
+	if api.HasJSONBody(route.Operation) {
+		if r.ContentLength == 0 {
+			r.Body = io.NopCloser(strings.NewReader("{}"))
+			r.Header.Set("Content-Type", "application/json")
+		}
 		r.Body = http.MaxBytesReader(w, r.Body, maxJSONBodyBytes)
 	}
 	input := &openapi3filter.RequestValidationInput{
@@ -39,8 +42,8 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 			return describeViolation(parameter.Value.Name, err)
 		}
 	}
-	if hasJSONBody {
-		if err := openapi3filter.ValidateRequestBody(r.Context(), input, requestBody.Value); err != nil {
+	if api.HasJSONBody(route.Operation) {
+		if err := openapi3filter.ValidateRequestBody(r.Context(), input, route.Operation.RequestBody.Value); err != nil {
 			return describeViolation("body", err)
 		}
 	}
