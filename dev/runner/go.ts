@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { resolveProjectPath } from '../paths';
+import { stopWithThisProcess } from './processes';
 import { SetupError } from './SetupError';
 
 /** Runs `go` in server/ with the terminal's output. */
@@ -11,6 +12,7 @@ export async function runGo(goArguments: string[], environment = {}): Promise<vo
     env: { ...process.env, ...environment },
     stdio: 'inherit',
   });
+  stopWithThisProcess(child);
   const [exitCode] = await once(child, 'exit').catch(() => {
     throw new SetupError('Go is not on PATH. Install it from https://go.dev/dl/ and try again.');
   });
