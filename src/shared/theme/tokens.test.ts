@@ -1,4 +1,4 @@
-import { type ColorToken, palettes, wallpaperPresets } from './tokens';
+import { avatarHues, type ColorToken, palettes, wallpaperPresets } from './tokens';
 
 const MIN_CONTRAST = 4.5;
 
@@ -31,6 +31,14 @@ describe.each(['light', 'dark'] as const)('the %s theme', scheme => {
     ['danger', 'dangerTint'],
   ])('has readable %s on %s', (foreground, background) => {
     expect(getContrast(palette[foreground], palette[background])).toBeGreaterThan(MIN_CONTRAST);
+  });
+
+  test.each(avatarHues)('has readable initials on the avatar hue $to', ({ to }) => {
+    expect(getContrast(palette.onAvatar, to)).toBeGreaterThan(MIN_CONTRAST);
+  });
+
+  test.each(avatarHues)('has a readable sender name for the avatar hue $to', ({ name }) => {
+    expect(getContrast(name[scheme], palette.bubbleOther)).toBeGreaterThan(MIN_CONTRAST);
   });
 
   test.each(Object.entries(wallpaperPresets))('has readable text on %s', (_name, preset) => {

@@ -86,6 +86,12 @@ export const avatarHues = [
   { from: '#f8c9ec', to: '#e493da', name: { light: '#9c2a8f', dark: '#f0b0e4' } },
   { from: '#b8ecff', to: '#6cc8f5', name: { light: '#0a6690', dark: '#92dafa' } },
   { from: '#ddd0ff', to: '#ad98ff', name: { light: '#5b3fd0', dark: '#c6b5ff' } },
+  { from: '#ffc9c2', to: '#ff8a80', name: { light: '#b3261e', dark: '#ffaba3' } },
+  { from: '#fff0ad', to: '#f2d14e', name: { light: '#756000', dark: '#f2dc7d' } },
+  { from: '#e0f5b0', to: '#a9d65c', name: { light: '#4a6e00', dark: '#c2e584' } },
+  { from: '#a8efe9', to: '#3fc6c4', name: { light: '#006d70', dark: '#74dfdb' } },
+  { from: '#ffd0e0', to: '#ff8fb8', name: { light: '#b01c5c', dark: '#ffadcb' } },
+  { from: '#efdcc6', to: '#cfa983', name: { light: '#7a5230', dark: '#e3c5a5' } },
 ] as const satisfies AvatarHue[];
 
 export const inactiveAvatarGradient = { from: '#c3c5cf', to: '#9b9eac' };
