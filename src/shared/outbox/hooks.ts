@@ -12,6 +12,14 @@ export function useOutboxEntries(groupId: string): OutboxEntry[] {
   );
 }
 
+/** Returns the groups that have an entry, the group of the newest entry first. */
+export function useOutboxGroupIds(): string[] {
+  return useStore(
+    useServices().outbox.store,
+    useShallow(({ entries }) => [...new Set(entries.map(entry => entry.groupId).reverse())]),
+  );
+}
+
 /** Returns a fraction from 0 to 1, or null while the entry is not being uploaded. */
 export function useUploadProgress(clientId: string): number | null {
   return useStore(useServices().outbox.progressStore, progress =>

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, OTHER_USER_ID, OWN_USER_ID } from '@test-utils/FakeChatServer';
@@ -54,6 +55,19 @@ test('a message queued offline is shown as sending, below the banner', async () 
 
   expect(getRow(/^family, Sending: flour/)).toBeVisible();
   expect(screen.getByText('Offline – messages will send when reconnected')).toBeVisible();
+});
+
+test('a message queued offline moves its group to the top', async () => {
+  harness.server.joinGroup('cousins');
+  harness.server.postMessage('cousins', 'Hello');
+  await openChats();
+  await settleApp(() => harness.setOnline(false), 1000);
+  await settleApp(() => harness.services.outbox.enqueueText({ groupId: 'family', text: 'flour' }));
+
+  expect(screen.UNSAFE_getByType(FlashList).props.data).toMatchObject([
+    { id: 'family' },
+    { id: 'cousins' },
+  ]);
 });
 
 test('a refused message is shown as not sent', async () => {

@@ -17,11 +17,11 @@ import { useNow } from '@shared/hooks';
 import { useAppNavigation } from '@shared/navigation';
 import { useConnectionProblem } from '@shared/realtime';
 import { useServices } from '@shared/services';
-import { useGroups } from '@shared/sync';
 
 import { ChatRow } from '../components/ChatRow';
 import { ChatsSkeleton } from '../components/ChatsSkeleton';
 import { NoGroups } from '../components/NoGroups';
+import { useChatList } from '../hooks/useChatList';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -29,7 +29,7 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
   const navigation = useAppNavigation();
   const { sync } = useServices();
-  const { groups, status } = useGroups();
+  const { groups, status } = useChatList();
   const connectionProblem = useConnectionProblem();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const paddingBottom = useBottomPadding();
