@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import { SheetLayer } from '@shared/components';
 import { useTheme } from '@shared/theme';
 
 /** Sheets render inside the container, so that their content can navigate. */
@@ -24,7 +25,9 @@ export function NavigationProvider({ children }: { children: ReactNode }): React
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetModalProvider>
+        <SheetLayer className="flex-1">{children}</SheetLayer>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '@shared/hooks';
 import { useTheme } from '@shared/theme';
 
+import { SheetLayer, useSheetLayer } from './SheetLayer';
 import { Text } from './Text';
 
 const MIN_BACKDROP_HEIGHT = 48;
@@ -63,6 +64,7 @@ export function Sheet({
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const sheetId = useSheetLayer(isOpen);
 
   // The last open content stays on screen during the closing animation.
   const [content, setContent] = useState({ title, children });
@@ -103,7 +105,8 @@ export function Sheet({
       style={{ backgroundColor: colors.card, borderTopLeftRadius: 28, borderTopRightRadius: 28 }}
     >
       <BottomSheetScrollView style={{ backgroundColor: colors.card }}>
-        <View
+        <SheetLayer
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={content.title}
@@ -116,7 +119,7 @@ export function Sheet({
             </Text>
           )}
           {content.children}
-        </View>
+        </SheetLayer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

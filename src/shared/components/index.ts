@@ -37,6 +37,7 @@ export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './SheetAction';
+export * from './SheetLayer';
 export * from './Skeleton';
 export * from './Spinner';
 export * from './Switch';
