@@ -96,6 +96,16 @@ export class FakeChatServer {
     this.publishFrame({ type: 'membership.changed', data: { groupId } });
   }
 
+  /** Loses the messages after `revision` without a frame, as restoring a disk snapshot does. */
+  rollBackGroup(groupId: string, revision: number): void {
+    const messages = this.messagesByGroup.get(groupId)!;
+    this.messagesByGroup.set(
+      groupId,
+      messages.filter(({ sequence }) => sequence <= revision),
+    );
+    this.groups.get(groupId)!.revision = revision;
+  }
+
   getGroup(groupId: string): Group {
     const group = this.groups.get(groupId)!;
     const messages = this.messagesByGroup.get(groupId)!;

@@ -7,10 +7,12 @@ import { readRecord, writeRecord } from '@shared/cache';
 
 import {
   applyMessageToSummary,
+  applyQuotesToSummary,
   applyReadMarker,
   mergeSummary,
   sortByActivity,
 } from './groupSummary';
+import { HistoryVerifier } from './HistoryVerifier';
 import { ReadMarkerSender } from './ReadMarkerSender';
 
 const GROUPS_KEY = 'groups';
@@ -29,8 +31,8 @@ interface DirectoryDependencies {
   /** Called for each group of each list response, before `store` changes. */
   onListed: (group: Group) => void;
   onRemoved: (groupId: string) => void;
-  /** The server's revision is below one it had reached, as after restoring a backup. */
-  onRevisionDecreased: (groupId: string) => void;
+  /** The server has lost changes that the cache holds, as after restoring a disk snapshot. */
+  onRolledBack: (groupId: string) => void;
   onRefreshResult: (error: unknown) => void;
 }
 
@@ -38,6 +40,8 @@ interface DirectoryDependencies {
 export class GroupDirectory {
   private readonly refreshTask: RetryingTask;
   private readonly readMarkers: ReadMarkerSender;
+  private readonly historyVerifier: HistoryVerifier;
+  private readonly rolledBackGroupIds = new Set<string>();
   private isStopped = false;
 
   constructor(private readonly dependencies: DirectoryDependencies) {
@@ -50,6 +54,10 @@ export class GroupDirectory {
       },
     );
     this.readMarkers = new ReadMarkerSender(api, groupId => this.recountIfUnread(groupId));
+    this.historyVerifier = new HistoryVerifier(api, groupId => {
+      this.rolledBackGroupIds.add(groupId);
+      void this.refreshGroups();
+    });
   }
 
   async loadCachedGroups(): Promise<void> {
@@ -61,6 +69,7 @@ export class GroupDirectory {
     this.isStopped = true;
     this.refreshTask.stop();
     this.readMarkers.stop();
+    this.historyVerifier.stop();
   }
 
   getGroup(groupId: string): Group | undefined {
@@ -82,7 +91,9 @@ export class GroupDirectory {
   }
 
   applyMessages(groupId: string, messages: Message[]): void {
-    this.updateGroup(groupId, group => messages.reduce(applyMessageToSummary, group));
+    this.updateGroup(groupId, group =>
+      applyQuotesToSummary(messages.reduce(applyMessageToSummary, group), messages),
+    );
     const countedRevision = this.getGroup(groupId)?.revision ?? Infinity;
     if (messages.some(({ revision }) => revision > countedRevision)) void this.refreshGroups();
   }
@@ -124,8 +135,8 @@ export class GroupDirectory {
     if (this.isStopped) return;
 
     const groups = listedGroups.map(listed => {
-      const revisionAtRequest = groupsAtRequest.find(({ id }) => id === listed.id)?.revision ?? 0;
-      return this.reconcileGroup(listed, revisionAtRequest);
+      const groupAtRequest = groupsAtRequest.find(({ id }) => id === listed.id);
+      return this.reconcileGroup(listed, groupAtRequest);
     });
     for (const { id } of store.getState().groups) {
       if (!groups.some(group => group.id === id)) onRemoved(id);
@@ -134,16 +145,21 @@ export class GroupDirectory {
     this.setGroups(groups);
   }
 
-  private reconcileGroup(listed: Group, revisionAtRequest: number): Group {
+  private reconcileGroup(listed: Group, groupAtRequest: Group | undefined): Group {
     const local = this.getGroup(listed.id);
     if (!local) return listed;
     if (local.membership.joinedAt !== listed.membership.joinedAt) {
       this.dependencies.onRemoved(listed.id);
       return listed;
     }
-    if (listed.revision < revisionAtRequest) {
-      this.dependencies.onRevisionDecreased(listed.id);
+    const isRevisionLower = listed.revision < (groupAtRequest?.revision ?? 0);
+    if (this.rolledBackGroupIds.delete(listed.id) || isRevisionLower) {
+      this.dependencies.onRolledBack(listed.id);
       return listed;
+    }
+    const knownMessage = groupAtRequest?.lastMessage;
+    if (knownMessage && knownMessage.id !== listed.lastMessage?.id) {
+      this.historyVerifier.verifyMessage(knownMessage);
     }
     const { lastReadMessageId, lastReadSequence } = local.membership;
     // The cached marker is the durable record of a read that the server has not received.

@@ -25,18 +25,22 @@ export class GroupReplica {
   latestRevision: number;
 
   private readonly groupId: string;
+  private readonly userId: string;
   private readonly messageCache: MessageCache;
   private readonly queue = new SerialQueue();
   private readonly catchUpTask: RetryingTask;
   private readonly initialRange: CachedRange;
   private range: CachedRange | null = null;
+  /** Listeners have every change up to this revision, even if the cache could not be written. */
+  private deliveredRevision = 0;
   private isDisposed = false;
 
   constructor(
-    { id, revision }: Group,
+    { id, revision, membership }: Group,
     private readonly dependencies: ReplicaDependencies,
   ) {
     this.groupId = id;
+    this.userId = membership.userId;
     this.latestRevision = revision;
     this.messageCache = new MessageCache(dependencies.cache, id);
     this.catchUpTask = new RetryingTask(() => this.readMissingData(), dependencies.onCatchUpResult);
@@ -62,9 +66,14 @@ export class GroupReplica {
 
   /** Applies a message from a frame or an HTTP result. A revision gap starts a catch-up. */
   async applyMessage(message: Message): Promise<void> {
-    await this.withRange(range => {
+    await this.withRange(async range => {
+      const nextRevision = Math.max(this.deliveredRevision, range.syncedRevision) + 1;
+      // Shown ahead of the messages in the gap, it would move the read marker past them. The
+      // user's own message is already on screen, and the outbox is waiting for it.
+      if (message.sequence > nextRevision && message.senderId !== this.userId) return;
+      if (message.revision === nextRevision) this.deliveredRevision = nextRevision;
       const isNext = message.revision === range.syncedRevision + 1;
-      return this.commit([message], range, isNext ? { syncedRevision: message.revision } : {});
+      await this.commit([message], range, isNext ? { syncedRevision: message.revision } : {});
     }).finally(() => this.catchUpIfBehind(message.revision));
   }
 
@@ -167,6 +176,7 @@ export class GroupReplica {
     const newestSequence = Math.max(range.newestSequence, ...sequences);
     const nextRange = { ...range, ...changes, newestSequence };
     this.latestRevision = Math.max(this.latestRevision, nextRange.syncedRevision);
+    this.deliveredRevision = Math.max(this.deliveredRevision, nextRange.syncedRevision);
     // Listeners write first. If the app is killed in between, these changes are read again.
     this.dependencies.onMessages(messages);
     const operations = await this.messageCache.prepareBatch(messages, range, nextRange);

@@ -38,6 +38,19 @@ describe('messages', () => {
     expect(app.getDisplayedTexts()).toEqual(['dropped', 'delivered']);
   });
 
+  it('shows no incoming message ahead of a revision gap', async () => {
+    await app.signIn();
+    await app.openConversation();
+    app.transport.holdPackets('message.new');
+    app.server.postMessage('family', 'dropped');
+    app.transport.holdPackets('GET /groups/family/changes');
+
+    app.server.postMessage('family', 'delivered');
+    await advanceClock();
+
+    expect(app.getDisplayedTexts()).toEqual([]);
+  });
+
   it('makes no request for consecutive frames', async () => {
     await app.signIn();
     app.transport.requests.length = 0;
@@ -90,6 +103,18 @@ describe('messages', () => {
     const deletedQuote = { text: null, deletedAt: '2027-03-09T12:00:00.000Z' };
     expect(conversation.store.getState().messages.at(-1).replyTo).toMatchObject(deletedQuote);
     expect(app.services.drafts.getDraft('family').replyTo).toMatchObject(deletedQuote);
+    expect(app.getCacheContents()).not.toContain('the secret');
+  });
+
+  it('erases a deleted message from the quote in the preview without a request', async () => {
+    const quoted = app.server.postMessage('family', 'the secret');
+    app.server.postMessage('family', 'reply', { replyToId: quoted.id });
+    await app.signIn();
+    app.transport.holdPackets('GET /groups');
+
+    app.server.deleteMessage(quoted.id);
+    await advanceClock();
+
     expect(app.getCacheContents()).not.toContain('the secret');
   });
 

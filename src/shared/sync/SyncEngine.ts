@@ -65,7 +65,7 @@ export class SyncEngine {
         void this.dependencies.events.groupRemoved.emit(groupId);
         this.eraseMessages(groupId);
       },
-      onRevisionDecreased: groupId => this.eraseMessages(groupId),
+      onRolledBack: groupId => this.eraseMessages(groupId),
       onRefreshResult: error => this.reportResult('groups', error),
     });
     this.directory = directory;

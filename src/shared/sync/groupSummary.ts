@@ -1,6 +1,6 @@
 import type { Group, Membership, Message, ReadMarker } from '@shared/api';
 
-import { mergeMessage } from './messageMerge';
+import { applyChangedQuotes, getChangedQuotes, mergeMessage } from './messageMerge';
 
 export function isMuted(membership: Membership, nowMs: number): boolean {
   const { mutedAlways, mutedUntil } = membership;
@@ -49,6 +49,13 @@ export function applyMessageToSummary(group: Group, message: Message): Group {
     lastMessage: pickLastMessage(group.lastMessage, message),
     unreadCount: group.unreadCount + (isNew && isUnread(message, group.membership) ? 1 : 0),
   };
+}
+
+/** Updates the quote in the preview when its original is among the edited or deleted `messages`. */
+export function applyQuotesToSummary(group: Group, messages: Message[]): Group {
+  const lastMessage =
+    group.lastMessage && applyChangedQuotes(group.lastMessage, getChangedQuotes(messages));
+  return lastMessage === group.lastMessage ? group : { ...group, lastMessage };
 }
 
 /** Moves the read marker forward. The count changes only when everything is read. */
