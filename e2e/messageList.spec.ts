@@ -84,6 +84,22 @@ test('"Jump to latest" leaves an old page for the newest message and reads every
   await expect.poll(() => getUnreadCount(theo, group)).toBe(0);
 });
 
+test('a reply removes the unread divider and is shown', async ({
+  theo,
+  history,
+  openGroupChat,
+}) => {
+  await markRead(theo, history[196]);
+  const page = await openGroupChat(theo);
+  const divider = page.getByRole('heading', { name: '3 unread messages' });
+  await expect(divider).toBeInViewport();
+
+  await sendText(page, 'Caught up');
+
+  await expect(divider).toBeHidden();
+  await expect(getBubble(page, 'Caught up')).toBeInViewport({ ratio: 1 });
+});
+
 test('the position holds at message 40 of 200 when three photos arrive', async ({
   admin,
   theo,
@@ -159,6 +175,40 @@ test.describe('with everything read', () => {
 
     await expect(getJumpButton(page)).toHaveAccessibleName(/, (2\d|30) new messages$/);
     await expect(getNumberedBubble(page, 200)).toBeInViewport();
+  });
+
+  test('a large catch-up holds the position and stays unread', async ({
+    admin,
+    theo,
+    group,
+    openGroupChat,
+  }) => {
+    const page = await openGroupChat(theo);
+    await getStableTop(getNumberedBubble(page, 200));
+    await page.context().setOffline(true);
+    for (let number = 201; number <= 260; number++) {
+      await admin.sendText(group, formatNumberedText(number));
+    }
+
+    await page.context().setOffline(false);
+
+    await expect(getJumpButton(page)).toHaveAccessibleName(/, (5\d|60) new messages$/);
+    await expect(getNumberedBubble(page, 200)).toBeInViewport();
+  });
+
+  test('a search result opens at message 40 of 200 and highlights it', async ({
+    theo,
+    openApp,
+  }) => {
+    const page = await openApp(theo);
+    await page.getByRole('button', { name: 'Search messages' }).click();
+    await page.getByRole('searchbox').fill(formatNumberedText(40));
+
+    await page.getByRole('button', { name: /Message 40\b/ }).click();
+
+    await expect(
+      getRow(page, formatNumberedText(40)).getByTestId('row-highlight'),
+    ).toBeInViewport();
   });
 
   test('the newest message stays above a growing composer', async ({ theo, openGroupChat }) => {

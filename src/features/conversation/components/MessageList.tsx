@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ConversationView } from '@shared/sync';
 
+import { useIsLargeBatch } from '../hooks/useIsLargeBatch';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useReadMarker } from '../hooks/useReadMarker';
 import { END_THRESHOLD, useScrollPosition } from '../hooks/useScrollPosition';
@@ -50,11 +51,12 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { hasOlder, hasNewer, hasPageError, loadOlder, loadNewer } = conversation;
   const isScreenActive = useIsScreenActive();
-  const followsNewMessages = isScreenActive && !hasNewer;
   const { position, updatePosition, handleLayout } = useScrollPosition(
     target.listRef,
     isScreenActive,
   );
+  const isLargeBatch = useIsLargeBatch(rows, updatePosition);
+  const followsNewMessages = isScreenActive && !hasNewer && !isLargeBatch;
   const reportVisibleRows = useReadMarker(isScreenActive && !target.isLocating);
   const positionConfig = useMemo(
     () => ({

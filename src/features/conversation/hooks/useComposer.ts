@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { getErrorText, type Message, type Quote } from '@shared/api';
@@ -26,7 +27,7 @@ interface ComposerState {
 
 /** The composer holds the group's draft, or the message being edited while there is one. */
 export function useComposer(groupId: string): ComposerState {
-  const { api, drafts, outbox, sync, typing } = useServices();
+  const { api, drafts, events, outbox, sync, typing } = useServices();
   const { store } = useChatContext();
   const draft = useDraft(groupId);
   const edit = useStore(store, state => state.edit);
@@ -36,6 +37,14 @@ export function useComposer(groupId: string): ComposerState {
   const textLength = countCodePoints(trimmedText);
   const hasUnsavedEdit = edit !== null && trimmedText !== edit.message.text;
   const cancelEdit = (): void => store.setState({ edit: null });
+
+  useEffect(
+    () =>
+      events.messageErased.subscribe(({ id, deletedAt }) => {
+        if (deletedAt && store.getState().edit?.message.id === id) store.setState({ edit: null });
+      }),
+    [events, store],
+  );
 
   const editMutation = useMutation({
     mutationFn: (change: { id: string; text: string }) => editMessage(api, change.id, change.text),

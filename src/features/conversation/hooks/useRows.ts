@@ -8,7 +8,7 @@ import { type Row, RowBuilder, type UnreadRange } from '../services/RowBuilder';
 
 interface Rows {
   rows: Row[];
-  /** What was unread when the screen opened. The divider stays there while the user reads. */
+  /** What was unread when the screen opened. The divider stays until the user sends. */
   unread: UnreadRange | null;
   outboxCount: number;
 }
@@ -17,12 +17,17 @@ export function useRows(group: Group, { messages, hasOlder, hasNewer }: Conversa
   const { userId, lastReadSequence } = group.membership;
   const entries = useOutboxEntries(group.id);
   const [builder] = useState(() => new RowBuilder(userId));
-  const [unread] = useState(
+  const [unread, setUnread] = useState(
     group.unreadCount > 0 ? { lastReadSequence, count: group.unreadCount } : null,
   );
+  const [outboxCount, setOutboxCount] = useState(entries.length);
+  if (entries.length !== outboxCount) {
+    setOutboxCount(entries.length);
+    if (entries.length > outboxCount) setUnread(null);
+  }
   const rows = useMemo(
     () => builder.buildRows({ messages, entries: hasNewer ? [] : entries, hasOlder, unread }),
     [builder, entries, hasNewer, hasOlder, messages, unread],
   );
-  return { rows, unread, outboxCount: entries.length };
+  return { rows, unread, outboxCount };
 }

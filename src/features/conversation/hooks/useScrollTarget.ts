@@ -56,6 +56,8 @@ export function useScrollTarget({
   });
   const [isOpening, setIsOpening] = useState(anchor !== 'latest');
   const anchorIndex = findAnchorIndex(rows, anchor);
+  // Removing the unread divider must not mount the list again.
+  const isAnchorResolved = anchorIndex >= 0 || (anchor === 'unread' && !unread);
 
   const remountList = useCallback((nextAnchor: Anchor) => {
     setMount(mount => ({ anchor: nextAnchor, mountCount: mount.mountCount + 1 }));
@@ -99,7 +101,7 @@ export function useScrollTarget({
 
   return {
     listRef,
-    listKey: `${mountCount}/${anchorIndex >= 0}`,
+    listKey: `${mountCount}/${isAnchorResolved}`,
     initialIndex: anchorIndex >= 0 ? anchorIndex : undefined,
     isLocating: isOpening && anchorIndex < 0,
     showMessage,

@@ -150,6 +150,28 @@ test('a refused edit keeps its text in the composer and says why', async () => {
   expect(screen.getByText('Messages can only be edited for 24 hours.')).toBeOnTheScreen();
 });
 
+test('the deletion of a message that is being edited removes its text from the composer', async () => {
+  const message = harness.server.postMessage('family', 'Lunch at 1', { senderId: OWN_USER_ID });
+  await openChat();
+  await runAccessibilityAction(/^You, Lunch at 1/, 'Message actions');
+  await pressControl('Edit');
+
+  await settleApp(() => harness.server.deleteMessage(message.id));
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('sending removes the unread divider', async () => {
+  harness.server.postNumberedMessages('family', 2);
+  await openChat();
+  expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+
+  await enterText('Message', 'Count me in');
+  await pressControl('Send');
+
+  expect(screen.queryByText('2 unread messages')).toBeNull();
+});
+
 test('text of only whitespace cannot be sent', async () => {
   await openChat();
 
