@@ -1,5 +1,13 @@
 import { expect } from './support';
-import { getBubble, getComposer, getRow, getSendButton, openChat, sendText } from './support/chat';
+import {
+  getBubble,
+  getComposer,
+  getRow,
+  getSendButton,
+  openChat,
+  runMessageAction,
+  sendText,
+} from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
 
 test('two people chat, and their messages survive a server restart', async ({
@@ -78,6 +86,30 @@ test('a draft returns with its chat', async ({ theo, group, openGroupChat }) => 
   await openChat(page, group.name);
 
   await expect(getComposer(page)).toHaveValue('Half a thought');
+});
+
+test.describe('at 200% text on a 360 × 640 screen', () => {
+  test.use({ viewport: { width: 360, height: 640 }, isMobile: true, textSizePercent: 200 });
+
+  test('the composer and Send stay visible above the keyboard', async ({
+    admin,
+    theo,
+    group,
+    openGroupChat,
+  }) => {
+    await admin.sendText(group, 'Lunch?');
+    const page = await openGroupChat(theo);
+    await runMessageAction(page, 'Lunch?', 'Reply');
+    await page.context().setOffline(true);
+    await expect(page.getByRole('status')).toContainText('Offline');
+    await getComposer(page).fill('one\ntwo\nthree\nfour\nfive');
+
+    // The browser has no keyboard, so the viewport loses the height of one.
+    await page.setViewportSize({ width: 360, height: 340 });
+
+    await expect(getComposer(page)).toBeInViewport({ ratio: 1 });
+    await expect(getSendButton(page)).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('4,000 emojis are sent', async ({ theo, openGroupChat }) => {

@@ -50,7 +50,8 @@ export function Composer({ group, inputRef }: ComposerProps): ReactElement {
   const isReplyToSelf = replyTo?.senderId === group.membership.userId;
 
   return (
-    <View className="gap-2 px-3 py-2">
+    // With large text above a keyboard, the banner gives up its height first, then the input.
+    <View className="shrink gap-2 px-3 py-2">
       {editedMessage && (
         <ComposerBanner
           icon="pencil"
@@ -74,9 +75,9 @@ export function Composer({ group, inputRef }: ComposerProps): ReactElement {
         />
       )}
       {composer.textLength >= COUNTER_THRESHOLD && <LengthCounter length={composer.textLength} />}
-      <View className="flex-row items-end gap-2">
+      <View className="min-h-11 shrink flex-row items-end gap-2">
         {!editedMessage && <AttachButton group={group} />}
-        <View className="flex-1 rounded-[22px] bg-fill">
+        <View className="flex-1 self-stretch rounded-[22px] bg-fill">
           <TextInput
             ref={inputRef}
             multiline
@@ -84,7 +85,7 @@ export function Composer({ group, inputRef }: ComposerProps): ReactElement {
             placeholder={t('composer.label')}
             value={composer.text}
             onChangeText={composer.changeText}
-            className="max-h-[132px] min-h-11 px-4 py-[11px] leading-[22px]"
+            className="max-h-[132px] min-h-11 shrink px-4 py-[11px] leading-[22px]"
             style={getDirectionStyle(composer.text)}
           />
         </View>

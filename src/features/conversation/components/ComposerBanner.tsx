@@ -23,7 +23,10 @@ export function ComposerBanner({
   onCancel,
 }: ComposerBannerProps): ReactElement {
   return (
-    <View aria-live="polite" className="flex-row items-center gap-3 rounded-input bg-card pl-3.5">
+    <View
+      aria-live="polite"
+      className="shrink-[100] flex-row items-center gap-3 overflow-hidden rounded-input bg-card pl-3.5"
+    >
       <Icon name={icon} />
       <View className="flex-1 py-1.5">
         <Text variant="secondaryStrong" color="primary" numberOfLines={1}>
