@@ -32,7 +32,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="bodyMedium" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyMedium" color={titleColor}>
           {title}
         </Text>
         {subtitle !== undefined && (
