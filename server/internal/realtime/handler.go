@@ -23,6 +23,8 @@ const (
 	// 4,000 code points take at most 48,000 bytes as JSON escapes.
 	maxFrameBytes    = 64 << 10
 	operationTimeout = 10 * time.Second
+	// authenticationQueueTimeout limits the wait for one of the hub's authenticationSlots.
+	authenticationQueueTimeout = 30 * time.Second
 	// An active socket authenticates again at this interval, which updates the device's lastSeenAt.
 	sessionRefreshInterval = 5 * time.Minute
 )
@@ -121,6 +123,13 @@ func (h *Handler) authenticate(socket *socket) bool {
 		return false
 	}
 
+	select {
+	case h.Hub.authenticationSlots <- struct{}{}:
+		defer func() { <-h.Hub.authenticationSlots }()
+	case <-time.After(authenticationQueueTimeout):
+		socket.close(websocket.StatusTryAgainLater)
+		return false
+	}
 	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
 	defer cancel()
 	for {

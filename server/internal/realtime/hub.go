@@ -22,11 +22,17 @@ const (
 
 	// A reconnecting device can leave half-open sockets behind, so the oldest one is replaced.
 	maxSocketsPerDevice = 4
+
+	// Without this limit, a mass reconnection fills the pool's queue, and every authentication times
+	// out between its two queries.
+	maxConcurrentAuthentications = 8
 )
 
 // Hub holds the authenticated sockets. Publishing never blocks on a client. Publish an event only
 // after its transaction has committed.
 type Hub struct {
+	authenticationSlots chan struct{}
+
 	mutex           sync.RWMutex
 	socketsByUser   socketIndex
 	socketsByDevice socketIndex
@@ -36,7 +42,11 @@ type Hub struct {
 
 // NewHub returns a hub without sockets.
 func NewHub() *Hub {
-	return &Hub{socketsByUser: socketIndex{}, socketsByDevice: socketIndex{}}
+	return &Hub{
+		authenticationSlots: make(chan struct{}, maxConcurrentAuthentications),
+		socketsByUser:       socketIndex{},
+		socketsByDevice:     socketIndex{},
+	}
 }
 
 // Signal returns a frame that has no data.
