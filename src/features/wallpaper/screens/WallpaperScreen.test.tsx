@@ -90,6 +90,15 @@ test('a second photo leaves one file and no temporary copy', async () => {
   expect(harness.platform.files.temporaryFiles.size).toBe(0);
 });
 
+test('a photo that cannot be stored leaves the previous one', async () => {
+  await openDefaultWallpaper();
+  await choosePhoto();
+  jest.spyOn(harness.platform.files, 'importFile').mockRejectedValue(new Error('ENOSPC'));
+  await choosePhoto();
+
+  expect(getPreviewLabel()).toBe('Preview: Your photo');
+});
+
 test('removal from a group deletes its photo', async () => {
   await openGroupWallpaper();
   await choosePhoto();

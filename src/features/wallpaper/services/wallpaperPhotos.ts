@@ -32,9 +32,11 @@ export async function importPhoto(
   if (!original) throw new Error(`pickPhotos returned no file: status=${result.status}`);
   try {
     const scaled = await imageEncoder.resizePhoto(original.uri, JPEG_OPTIONS);
-    await deletePhoto(files, groupId);
+    const directory = getDirectory(groupId);
+    const previousPhotos = await files.listFiles(directory);
     // `Image` caches by URI, so each photo needs a new file name.
-    await files.importFile(scaled.uri, `${getDirectory(groupId)}/${createUuid()}.jpg`);
+    await files.importFile(scaled.uri, `${directory}/${createUuid()}.jpg`);
+    for (const { name } of previousPhotos) await files.deletePath(`${directory}/${name}`);
     return 'imported';
   } finally {
     await files.deleteTemporaryFile(original.uri).catch(logError);
