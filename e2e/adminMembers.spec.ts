@@ -55,6 +55,15 @@ test('a contact in use is refused beside its field', async ({ admin, openApp }) 
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Twin');
 });
 
+test('the member list shows the role of an invited administrator', async ({ admin, openApp }) => {
+  await admin.createInvitation('Inês', 'ines@example.com', { role: 'admin' });
+  const page = await openApp(admin);
+
+  await openAdminPanel(page, 'Members');
+
+  await expect(getVisibleText(page, /^Admin · Expires in/)).toBeVisible();
+});
+
 test('a revoked invitation is replaced by a new code', async ({ server, admin, openApp }) => {
   const { code, contact } = await admin.createInvitation('Jonas', 'jonas@example.com');
   const page = await openApp(admin);

@@ -20,12 +20,7 @@ export function InvitationCodeCard({ invitation }: { invitation: Invitation }): 
           <Text variant="sectionLabel" color="primary">
             {t('invitation.code')}
           </Text>
-          <Text
-            variant="display"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={{ letterSpacing: 1 }}
-          >
+          <Text variant="display" className="text-center" style={{ letterSpacing: 1 }}>
             {formatInvitationCode(code)}
           </Text>
           <Text variant="secondary" color="primary">

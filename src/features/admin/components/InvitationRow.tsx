@@ -10,16 +10,19 @@ import { useInvitationSharing } from '../hooks/useInvitationSharing';
 import { formatInvitationStatus, getInvitationStatus } from '../services/invitationText';
 
 export function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'common']);
   const navigation = useAppNavigation();
   const { shareMessage } = useInvitationSharing(invitation);
   const { userId, displayName: name } = invitation;
   const isPending = getInvitationStatus(invitation, Date.now()) === 'pending';
+  const statusText = formatInvitationStatus(invitation, Date.now());
   return (
     <View className="justify-center">
       <ListRow
         title={name}
-        subtitle={formatInvitationStatus(invitation, Date.now())}
+        subtitle={
+          invitation.role === 'admin' ? `${t('common:roles.admin')} · ${statusText}` : statusText
+        }
         leading={<Avatar id={userId} name={name} isInactive={!isPending} />}
         trailing={isPending ? <View className="w-11" /> : undefined}
         onPress={() => navigation.navigate('Invitation', { userId })}
