@@ -161,6 +161,22 @@ scene('loading, error and offline states', async ({ admin, openApp, capture }) =
   await captureSheet(page, capture, 'offline-request');
 });
 
+scene('audit log, failed and empty', async ({ admin, openApp, capture }) => {
+  const page = await openApp(admin);
+  await page.route('**/admin/audit*', route => route.fulfill({ status: 503 }));
+  await openAdminPanel(page, 'Members');
+  await getButton(page, 'Audit log').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'audit-log-error');
+
+  await page.route('**/admin/audit*', route =>
+    route.fulfill({ json: { entries: [], hasMore: false } }),
+  );
+  await getButton(page, 'Retry').click();
+  await expect(getVisibleText(page, 'Nothing yet')).toBeVisible();
+  await capture(page, 'audit-log-empty');
+});
+
 scene(
   'longest names and 250 members',
   async ({ server, admin, createPerson, openApp, capture }) => {
