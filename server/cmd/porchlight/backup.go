@@ -18,11 +18,12 @@ const passphraseVariable = "BACKUP_PASSPHRASE"
 
 func newBackupCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:      "backup",
-		Usage:     "write an age-encrypted archive of the database and media, also while serving",
-		Arguments: []cli.Argument{&cli.StringArgs{Name: "file", UsageText: "FILE", Min: 1, Max: 1}},
+		Name:        "backup",
+		Usage:       "write an age-encrypted archive of the database and media, also while serving",
+		Description: "Needs DATABASE_URL, MEDIA_DIRECTORY, pg_dump, and BACKUP_PASSPHRASE or --recipient.",
+		Arguments:   []cli.Argument{&cli.StringArgs{Name: "file", UsageText: "FILE", Min: 1, Max: 1}},
 		Flags: []cli.Flag{
-			&cli.StringSliceFlag{Name: "recipient", Usage: "post-quantum age public key to encrypt to, instead of " + passphraseVariable},
+			&cli.StringSliceFlag{Name: "recipient", Usage: "post-quantum public `KEY` (age1pq1…) from age-keygen -pq, to encrypt to"},
 		},
 		Action: refuseExtraArguments(func(ctx context.Context, command *cli.Command) error {
 			recipients, err := loadRecipients(environment, command.StringSlice("recipient"))
@@ -59,7 +60,8 @@ func loadRecipients(environment config.Environment, publicKeys []string) ([]age.
 	if len(publicKeys) > 0 {
 		recipients, err := age.ParsePostQuantumRecipients(strings.NewReader(strings.Join(publicKeys, "\n")))
 		if err != nil {
-			return nil, fmt.Errorf("--recipient must be a public key from `age-keygen -pq` (age1pq1…): %w", err)
+			return nil, fmt.Errorf("--recipient must be a post-quantum key (age1pq1…), because age deprecates other age1… keys; "+
+				"create one with `age-keygen -pq` of age 1.3 or newer, or set %s instead: %w", passphraseVariable, err)
 		}
 		return recipients, nil
 	}

@@ -36,3 +36,12 @@ func TestBackupIsNeverWrittenWithoutAKey(t *testing.T) {
 
 	assert.EqualError(t, err, "set BACKUP_PASSPHRASE or pass --recipient")
 }
+
+func TestBackupToAClassicKeyNamesBothAlternatives(t *testing.T) {
+	t.Parallel()
+	const classicKey = "age1ql3z7hjy54pw3hyww5ayyfg7zqgvc7w3j2elw8zmrj2kg5sfn9aqmcac8p"
+
+	_, err := runCommand(t, nil, "backup", filepath.Join(t.TempDir(), "family.zip.age"), "--recipient", classicKey)
+
+	assert.ErrorContains(t, err, "`age-keygen -pq` of age 1.3 or newer, or set BACKUP_PASSPHRASE instead")
+}

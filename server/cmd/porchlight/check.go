@@ -22,8 +22,9 @@ import (
 
 func newCheckCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:  "check",
-		Usage: "test the configuration, the database, the media directory and mail delivery",
+		Name:        "check",
+		Usage:       "test the configuration, the database, the media directory and mail delivery",
+		Description: serverVariables,
 		Flags: []cli.Flag{
 			&cli.StringFlag{Name: "mail-to", Usage: "recipient of the test mail", DefaultText: "SMTP_FROM"},
 		},

@@ -17,8 +17,9 @@ const defaultExpiryDays = 7
 
 func newInviteCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:  "invite",
-		Usage: "create an invitation, such as the first administrator's, and print its code and link",
+		Name:        "invite",
+		Usage:       "create an invitation, such as the first administrator's, and print its code and link",
+		Description: "Needs DATABASE_URL and PUBLIC_URL, and SMS_WEBHOOK_URL for a phone number.",
 		Flags: []cli.Flag{
 			&cli.StringFlag{Name: "name", Usage: "display name", Required: true},
 			&cli.StringFlag{Name: "contact", Usage: "e-mail address, or phone number with its country code", Required: true},

@@ -40,6 +40,23 @@ func TestHelpListsEveryCommand(t *testing.T) {
 	assert.Regexp(t, `(?s)serve .*migrate .*check .*invite .*sign-in-code .*set-contact .*backup .*restore .*version `, output)
 }
 
+func TestHelpOfEachCommandNamesItsVariables(t *testing.T) {
+	t.Parallel()
+	for _, name := range []string{"serve", "migrate", "check", "invite", "sign-in-code", "set-contact", "backup", "restore"} {
+		output, err := runCommand(t, nil, name, "--help")
+
+		require.NoError(t, err)
+		assert.Contains(t, output, "Needs DATABASE_URL")
+	}
+}
+
+func TestServeRefusesAnArgument(t *testing.T) {
+	t.Parallel()
+	_, err := runCommand(t, nil, "serve", ":9000")
+
+	assert.ErrorContains(t, err, `unexpected argument ":9000"`)
+}
+
 func TestVersionNeedsNoConfiguration(t *testing.T) {
 	t.Parallel()
 	output, err := runCommand(t, nil, "version")

@@ -12,8 +12,9 @@ import (
 
 func newMigrateCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:  "migrate",
-		Usage: "apply pending migrations while the server is stopped",
+		Name:        "migrate",
+		Usage:       "apply pending migrations while the server is stopped",
+		Description: "Needs DATABASE_URL.",
 		Action: refuseExtraArguments(func(ctx context.Context, command *cli.Command) error {
 			configuration, err := config.Load[config.Database](environment)
 			if err != nil {

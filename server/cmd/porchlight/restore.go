@@ -16,11 +16,12 @@ import (
 
 func newRestoreCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:      "restore",
-		Usage:     "restore an archive into an empty database and media directory, and end every session",
-		Arguments: []cli.Argument{&cli.StringArgs{Name: "file", UsageText: "FILE", Min: 1, Max: 1}},
+		Name:        "restore",
+		Usage:       "restore an archive into an empty database and media directory, and end every session",
+		Description: "Needs DATABASE_URL, MEDIA_DIRECTORY, pg_restore, and BACKUP_PASSPHRASE or --identity.",
+		Arguments:   []cli.Argument{&cli.StringArgs{Name: "file", UsageText: "FILE", Min: 1, Max: 1}},
 		Flags: []cli.Flag{
-			&cli.StringFlag{Name: "identity", Usage: "age private key file to decrypt with, instead of " + passphraseVariable},
+			&cli.StringFlag{Name: "identity", Usage: "private key `FILE` from age-keygen, to decrypt with"},
 		},
 		Action: refuseExtraArguments(func(ctx context.Context, command *cli.Command) error {
 			identities, err := loadIdentities(environment, command.String("identity"))

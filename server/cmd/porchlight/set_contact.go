@@ -11,8 +11,9 @@ import (
 
 func newSetContactCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:  "set-contact",
-		Usage: "change the e-mail address or phone number that a person signs in with",
+		Name:        "set-contact",
+		Usage:       "change the e-mail address or phone number that a person signs in with",
+		Description: "Needs DATABASE_URL, and SMS_WEBHOOK_URL for a new phone number.",
 		Flags: []cli.Flag{
 			&cli.StringFlag{Name: "contact", Usage: "current e-mail address or phone number", Required: true},
 			&cli.StringFlag{Name: "new-contact", Usage: "e-mail address, or phone number with its country code", Required: true},

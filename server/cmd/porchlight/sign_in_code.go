@@ -15,8 +15,9 @@ import (
 
 func newSignInCodeCommand(environment config.Environment) *cli.Command {
 	return &cli.Command{
-		Name:  "sign-in-code",
-		Usage: "print a sign-in code for a person who is locked out or receives no mail",
+		Name:        "sign-in-code",
+		Usage:       "print a sign-in code for a person who is locked out or receives no mail",
+		Description: "Needs DATABASE_URL.",
 		Flags: []cli.Flag{
 			&cli.StringFlag{Name: "contact", Usage: "the person's e-mail address or phone number", Required: true},
 		},
