@@ -64,19 +64,20 @@ func TestNormalizePhotoAppliesEXIFOrientation(t *testing.T) {
 	}
 }
 
-func TestNormalizePhotoResizesARotatedCameraPhoto(t *testing.T) {
-	source := mediatest.NewJPEG(t, 4000, 3000)
+// The source is narrow because the race detector takes seconds per megapixel.
+func TestNormalizePhotoResizesARotatedPanorama(t *testing.T) {
+	source := mediatest.NewJPEG(t, 4400, 110)
 	for orientation, expected := range map[uint32]string{
-		5: "1536x2048 red blue green white",
-		6: "1536x2048 blue red white green",
-		7: "1536x2048 white green blue red",
-		8: "1536x2048 green white red blue",
+		5: "51x2048 red blue green white",
+		6: "51x2048 blue red white green",
+		7: "51x2048 white green blue red",
+		8: "51x2048 green white red blue",
 	} {
 		t.Run(fmt.Sprint(orientation), func(t *testing.T) {
 			t.Parallel()
 			photo := normalizePhoto(t, slices.Concat(source[:2], mediatest.NewEXIFSegment(orientation), source[2:]))
 			require.Equal(t, expected, describeJPEG(t, photo.Content))
-			require.Equal(t, []int{1536, 2048}, []int{photo.Width, photo.Height})
+			require.Equal(t, []int{51, 2048}, []int{photo.Width, photo.Height})
 		})
 	}
 }
@@ -93,8 +94,8 @@ func TestNormalizePhotoKeepsOnePixelOfAVeryNarrowImage(t *testing.T) {
 }
 
 func TestNormalizePhotoLimitsTheThumbnailTo640Pixels(t *testing.T) {
-	photo := normalizePhoto(t, mediatest.NewJPEG(t, 2048, 1536))
-	require.Equal(t, "640x480 red green blue white", describeJPEG(t, photo.Thumbnail))
+	photo := normalizePhoto(t, mediatest.NewJPEG(t, 2048, 128))
+	require.Equal(t, "640x40 red green blue white", describeJPEG(t, photo.Thumbnail))
 }
 
 func TestNormalizePhotoRemovesMetadataWithoutEncodingAgain(t *testing.T) {
