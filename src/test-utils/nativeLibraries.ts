@@ -8,7 +8,6 @@ jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-video', () => ({
   __esModule: true,
   default: 'Video',
-  ViewType: { TEXTURE: 0 },
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));

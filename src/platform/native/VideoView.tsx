@@ -1,6 +1,6 @@
 import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { type VideoRef, ViewType } from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 
 import type { VideoViewProps } from '@platform';
 
@@ -29,9 +29,8 @@ export function VideoView({
       muted={isMuted}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
-      // The built-in controls open a window without FLAG_SECURE. A texture draws in the app's own.
+      // The built-in controls open a window without FLAG_SECURE. The patch secures the surface.
       controls={false}
-      viewType={ViewType.TEXTURE}
       allowsExternalPlayback={false}
       onLoad={({ duration }) => onLoad(duration)}
       onProgress={({ currentTime }) => onProgress(currentTime)}
