@@ -110,6 +110,12 @@ test('leaves out an unreadable photo and says so', async () => {
   });
 });
 
+test('takes the aspect ratio of a video from its upright frame', async () => {
+  expect(await pickFiles([{ ...VIDEO, width: 1080, height: 1920 }])).toMatchObject({
+    attachments: [{ width: 640, height: 480 }],
+  });
+});
+
 test('attaches a video whose frame cannot be extracted', async () => {
   jest.spyOn(platform.imageEncoder, 'extractVideoFrame').mockRejectedValue(new Error('No decoder'));
 

@@ -62,13 +62,20 @@ async function preparePhoto(platform: Platform, file: PickedFile): Promise<Attac
 async function prepareVideo(platform: Platform, file: PickedFile): Promise<Attachment> {
   const { files, imageEncoder } = platform;
   const { uri, ...fields } = file;
-  const thumbnailPath = await imageEncoder
+  const thumbnail = await imageEncoder
     .extractVideoFrame(uri, VIDEO_FRAME_OPTIONS)
-    .then(frame => moveToOutbox(files, frame.uri, 'jpg'))
+    .then(async frame => ({
+      thumbnailPath: await moveToOutbox(files, frame.uri, 'jpg'),
+      // The frame is upright, whereas the iOS picker reports a portrait video's size unrotated.
+      width: frame.width,
+      height: frame.height,
+    }))
     .catch(error => void logError(error));
+  const thumbnailPath = thumbnail?.thumbnailPath;
   try {
     const extension = file.mimeType === 'video/quicktime' ? 'mov' : 'mp4';
-    return { ...fields, thumbnailPath, path: await moveToOutbox(files, uri, extension) };
+    const path = await moveToOutbox(files, uri, extension);
+    return { ...fields, ...thumbnail, thumbnailPath, path };
   } catch (error) {
     if (thumbnailPath) await files.deletePath(thumbnailPath);
     throw error;
