@@ -55,7 +55,7 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={handlePress}
       onLongPress={handleLongPress}
-      className="max-w-full active:opacity-80"
+      className="max-w-full active:opacity-90"
     >
       <BubbleFrame row={row} hasName={row.isRunStart}>
         {quote && (
