@@ -37,6 +37,26 @@ test('acceptance check 6: a view-once photo opens once', async ({ admin, theo, o
   await expect(sender.getByText('Opened by 1')).toBeVisible();
 });
 
+test('a view-once photo whose response is lost can still be opened, once', async ({
+  admin,
+  theo,
+  group,
+  openGroupChat,
+}) => {
+  await admin.sendFile(group, PHOTO_PATH, { viewOnce: true });
+  const page = await openGroupChat(theo);
+  await page.route('**/stream?*', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('button', { name: 'Tap to open' }).click();
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await getControl(page, 'Close').click();
+
+  await page.getByRole('button', { name: 'Tap to open' }).click();
+
+  await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
+  await getControl(page, 'Close').click();
+  await expect(page.getByText('Opened', { exact: true })).toBeVisible();
+});
+
 test('acceptance check 7: without download access a video plays, with no Download button', async ({
   admin,
   theo,

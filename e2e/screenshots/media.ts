@@ -1,6 +1,7 @@
 import { expect, getSeedAssetPath, scene, seededScene } from '../support';
 import { openChat, scrollMessages } from '../support/chat';
 import {
+  createEncryptedPdf,
   createPdf,
   getControl,
   openAttachSheet,
@@ -132,4 +133,41 @@ scene('sending', async ({ admin, openApp, capture }) => {
   await capture(page, 'gallery-empty');
   await page.getByRole('radio', { name: 'Documents' }).click();
   await capture(page, 'gallery-loading');
+});
+
+scene('pending and failed loads', async ({ admin, createPerson, openApp, capture }) => {
+  const theo = await createPerson('Theo');
+  const group = await admin.createGroup('Cousins', [theo]);
+  await theo.sendFile(group, VIDEO_PATH, VIDEO_FRAME);
+  await theo.sendFile(group, await createEncryptedPdf('Bank statement.pdf'));
+  await theo.sendFile(
+    group,
+    await createPdf('Who sleeps where at the lake house, final version.pdf'),
+  );
+  await theo.sendFile(group, PHOTO_PATH, { viewOnce: true });
+  const page = await openApp(admin);
+  await openChat(page, 'Cousins');
+  await expect(page.getByRole('button', { name: 'Tap to open' })).toBeVisible();
+  await capture(page, 'long-file-name');
+
+  await page.getByRole('button', { name: 'Bank statement.pdf' }).click();
+  await expect(page.getByText('locked with a password')).toBeVisible();
+  await capture(page, 'viewer-pdf-locked');
+  await getControl(page, 'Close').click();
+
+  await page.context().route('**/stream*', route => route.abort());
+  await page.getByRole('button', { name: 'Video from' }).click();
+  await expect(page.getByText('This video couldn’t be played.')).toBeVisible();
+  await capture(page, 'viewer-video-failed');
+  await getControl(page, 'Close').click();
+
+  await page.route(/\/(stream|gallery)\?/, () => undefined);
+  await page.getByRole('button', { name: 'Tap to open' }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'viewer-loading');
+  await getControl(page, 'Close').click();
+
+  await openGallery(page);
+  await expect(page.getByRole('radio', { name: 'Documents' })).toBeVisible();
+  await capture(page, 'gallery-grid-loading');
 });

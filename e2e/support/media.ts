@@ -23,6 +23,23 @@ export async function createPdf(name: string, megabyteCount = 0): Promise<string
   return path;
 }
 
+/** Writes a PDF whose encryption dictionary rejects the empty password, and returns its path. */
+export async function createEncryptedPdf(name: string): Promise<string> {
+  const hash = `<${'ab'.repeat(32)}>`;
+  const lines = [
+    '%PDF-1.4',
+    '1 0 obj << /Type /Catalog /Pages 2 0 R >> endobj',
+    '2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 >> endobj',
+    '3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] >> endobj',
+    `4 0 obj << /Filter /Standard /V 1 /R 2 /P -4 /O ${hash} /U ${hash} >> endobj`,
+    `trailer << /Size 5 /Root 1 0 R /Encrypt 4 0 R /ID [${hash} ${hash}] >>`,
+    '%%EOF',
+  ];
+  const path = test.info().outputPath(name);
+  await writeFile(path, lines.join('\n'));
+  return path;
+}
+
 export function getControl(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }

@@ -1,6 +1,6 @@
 import type { AppConfig } from '@config/appConfig';
 import { startLocationReporting } from '@features/location';
-import { startGalleryUpdates, startMediaCache } from '@features/media';
+import { startGalleryUpdates, startMediaCache, startPendingLeases } from '@features/media';
 import { startWallpaperCleanup } from '@features/wallpaper';
 import { startNotifications } from '@features/notifications';
 import type { Platform, Unsubscribe } from '@platform';
@@ -17,6 +17,7 @@ const FEATURE_STARTERS: ((services: Services) => Unsubscribe)[] = [
   startGalleryUpdates,
   startLocationReporting,
   startMediaCache,
+  startPendingLeases,
   startNotifications,
   startWallpaperCleanup,
 ];

@@ -5,3 +5,4 @@ export { GalleryScreen } from './screens/GalleryScreen';
 export { MediaViewerScreen } from './screens/MediaViewerScreen';
 export { startGalleryUpdates } from './services/galleryQueries';
 export { startMediaCache } from './services/MediaCache';
+export { startPendingLeases } from './services/PendingLeases';

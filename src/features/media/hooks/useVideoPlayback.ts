@@ -17,7 +17,7 @@ export interface VideoPlayback {
 }
 
 /** The state of one `VideoView`, which pauses when the app leaves the foreground. */
-export function useVideoPlayback(startsPaused: boolean): VideoPlayback {
+export function useVideoPlayback(startsPaused: boolean, onLoad?: () => void): VideoPlayback {
   const { lifecycle } = usePlatform();
   const ref = useRef<VideoHandle>(null);
   const [status, setStatus] = useState<VideoPlayback['status']>('loading');
@@ -47,6 +47,9 @@ export function useVideoPlayback(startsPaused: boolean): VideoPlayback {
       onLoad: loadedDurationSec => {
         setDurationSec(loadedDurationSec);
         setStatus('ready');
+        // A retry mounts a new view, which would start from the beginning.
+        if (status === 'loading' && positionSec > 0) ref.current?.seekTo(positionSec);
+        onLoad?.();
       },
       onProgress: setPositionSec,
       onEnd: () => {

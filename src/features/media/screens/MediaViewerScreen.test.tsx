@@ -42,6 +42,7 @@ function listLeaseRequests() {
 test('view-once media closes and ends its lease when the app goes to the background', async () => {
   postMedia(app, VIDEO, VIEW_ONCE);
   await openViewer(/Tap to open/);
+  fireEvent(screen.getByTestId('video-view'), 'load', 65);
   expect(listLeaseRequests()).toEqual([]);
 
   await settleApp(() => app.platform.lifecycle.setForeground(false));
@@ -60,6 +61,46 @@ test('a view-once video keeps its lease id for a retry', async () => {
 
   expect(url).toMatch(/\/stream\?leaseId=[0-9a-f-]{36}$/);
   expect(screen.getByTestId('video-view').props.source.url).toBe(url);
+});
+
+test('view-once media that is still loading keeps its lease in the background', async () => {
+  postMedia(app, VIDEO, VIEW_ONCE);
+  await openViewer(/Tap to open/);
+  const { url } = screen.getByTestId('video-view').props.source;
+
+  await settleApp(() => app.platform.lifecycle.setForeground(false));
+  await settleApp(() => app.platform.lifecycle.setForeground(true));
+  await pressControl(/Tap to open/);
+
+  expect(listLeaseRequests()).toEqual([]);
+  expect(screen.getByTestId('video-view').props.source.url).toBe(url);
+});
+
+test('view-once media that never arrived reads "Opened" after the lease duration', async () => {
+  const message = postMedia(app, VIDEO, VIEW_ONCE);
+  await openViewer(/Tap to open/);
+  await settleApp(() =>
+    app.services.sync.applyMessage({ ...message, viewOnceState: 'opened', revision: 2 }),
+  );
+  await pressControl('Close');
+  expect(screen.queryByText('Opened')).toBeNull();
+
+  await settleApp(() => app.setOnline(false), HOUR_MS / 6);
+
+  expect(screen.getByText('Opened')).toBeTruthy();
+});
+
+test('a retry resumes a video at the position where it failed', async () => {
+  postMedia(app, VIDEO);
+  await openViewer();
+  fireEvent(screen.getByTestId('video-view'), 'load', 65);
+  fireEvent(screen.getByTestId('video-view'), 'progress', 40);
+  fireEvent(screen.getByTestId('video-view'), 'error');
+
+  await pressControl('Retry');
+  fireEvent(screen.getByTestId('video-view'), 'load', 65);
+
+  expect(app.platform.mediaViews.seekPositionsSec).toEqual([40]);
 });
 
 test('the viewer closes when the message is deleted', async () => {

@@ -8,12 +8,16 @@ export type ViewOnceAppearance =
   | { type: 'placeholder'; text: string; icon: 'eye-outline' | 'eye-off-outline' }
   | { type: 'expired' };
 
-/** An opening outranks expiry, because the server purges the file after the last opening. */
+/**
+ * An opening outranks expiry, because the server purges the file after the last opening. With
+ * `hasPendingLease` the media has not arrived, so a recorded opening does not count yet.
+ */
 export function describeViewOnce(
   { viewOnceState, openedCount }: Pick<Message, 'viewOnceState' | 'openedCount'>,
   hasExpired: boolean,
+  hasPendingLease = false,
 ): ViewOnceAppearance {
-  if (viewOnceState === 'opened') {
+  if (viewOnceState === 'opened' && !hasPendingLease) {
     return { type: 'placeholder', icon: 'eye-outline', text: t('media:bubble.opened') };
   }
   if (openedCount) {
@@ -24,7 +28,7 @@ export function describeViewOnce(
     return { type: 'placeholder', icon: 'eye-off-outline', text: t('media:bubble.unavailable') };
   }
   if (hasExpired) return { type: 'expired' };
-  const canOpen = viewOnceState === 'unopened';
+  const canOpen = viewOnceState === 'unopened' || hasPendingLease;
   const subtitle = t(canOpen ? 'media:bubble.tapToOpen' : 'media:bubble.notOpened');
   return { type: 'unopened', subtitle, canOpen };
 }

@@ -9,6 +9,7 @@ import { useAppNavigation } from '@shared/navigation';
 import type { OutboxEntry } from '@shared/outbox';
 
 import { useIsExpired } from '../../hooks/useIsExpired';
+import { useHasPendingLease } from '../../hooks/useMediaStream';
 import { describeViewOnce, type ViewOnceAppearance } from '../../services/describeViewOnce';
 import { formatDocumentDetails, formatPictureLabel } from '../../services/formatMedia';
 import { hasMedia } from '../../services/mediaMessage';
@@ -40,6 +41,7 @@ function useAttachmentView(content: Message | OutboxEntry, isOwn: boolean): Atta
   const entry = 'attachment' in content ? content : undefined;
   const message = 'media' in content && hasMedia(content) ? content : undefined;
   const hasExpired = useIsExpired(message?.media);
+  const hasPendingLease = useHasPendingLease(message?.media.id);
   const file = entry?.attachment ?? message?.media;
   const uploadControl = entry?.state === 'pending' && entry.mediaId === null && (
     <UploadControl clientId={entry.clientId} />
@@ -48,7 +50,7 @@ function useAttachmentView(content: Message | OutboxEntry, isOwn: boolean): Atta
   let viewOnce: ViewOnceAppearance | undefined;
   if (content.viewOnce) {
     viewOnce = message
-      ? describeViewOnce(message, hasExpired)
+      ? describeViewOnce(message, hasExpired, hasPendingLease)
       : { type: 'unopened', subtitle: t('bubble.viewOnce'), canOpen: false };
   }
   if (viewOnce?.type === 'placeholder') {

@@ -67,13 +67,14 @@ interface VideoPlayerProps {
   source: VideoViewProps['source'];
   posterUri: string | undefined;
   startsPaused?: boolean;
+  onLoad?: () => void;
 }
 
 /** The controls are the app's own, because Android's full-screen player lacks screen protection. */
 export function VideoPlayer(props: VideoPlayerProps): ReactElement {
-  const { source, posterUri, startsPaused = false } = props;
+  const { source, posterUri, startsPaused = false, onLoad } = props;
   const { VideoView } = usePlatform().mediaViews;
-  const playback = useVideoPlayback(startsPaused);
+  const playback = useVideoPlayback(startsPaused, onLoad);
   const { status, isPaused } = playback;
   if (status === 'failed') return <VideoFailure onRetry={playback.retry} />;
 

@@ -5,13 +5,12 @@ import type { PdfViewProps } from '@platform';
 import { isRetryable, toApiError } from '@shared/api';
 import { useServices } from '@shared/services';
 
-import { useLeaseId } from '../../hooks/useLeaseId';
+import { useMediaStream, useStreamResource } from '../../hooks/useMediaStream';
 import { useThumbnailUri } from '../../hooks/usePictureUri';
-import { useResource } from '../../hooks/useResource';
 import { formatPictureLabel } from '../../services/formatMedia';
 import { getMediaCache } from '../../services/MediaCache';
 import type { MediaMessage } from '../../services/mediaMessage';
-import { downloadPdf, fetchBlob, fetchDataUri, getStreamRoute } from '../../services/mediaRequests';
+import { downloadPdf, fetchBlob, fetchDataUri } from '../../services/mediaRequests';
 import { Picture } from '../Picture';
 import { LoadFailure, LoadFailureBanner, LoadingOverlay } from './LoadState';
 import { PdfReader } from './PdfReader';
@@ -37,12 +36,12 @@ interface PhotoPageProps extends PageProps {
 export function PhotoPage({ message, mayStore, ...zoomProps }: PhotoPageProps): ReactElement {
   const services = useServices();
   const { media } = message;
-  const leaseId = useLeaseId(message);
   const thumbnailUri = useThumbnailUri(message);
-  const { value, error, retry } = useResource(`${media.id} ${mayStore}`, signal =>
+  const key = `${media.id} ${mayStore}`;
+  const { value, error, retry } = useStreamResource(message, key, (route, signal) =>
     mayStore
       ? getMediaCache(services).loadUri(message, 'photo')
-      : fetchDataUri(services, getStreamRoute(media, leaseId), signal),
+      : fetchDataUri(services, route, signal),
   );
   const hasFailed = error !== undefined;
   if (hasFailed && !(thumbnailUri && isRetryable(toApiError(error)))) {
@@ -63,20 +62,22 @@ export function PhotoPage({ message, mayStore, ...zoomProps }: PhotoPageProps): 
 /** Streams the video; the player keeps no copy. */
 export function VideoPage({ message }: PageProps): ReactElement {
   const { session } = useServices();
-  const route = getStreamRoute(message.media, useLeaseId(message));
+  const { route, settleLease } = useMediaStream(message);
   const source = useMemo(() => session.getRemoteSource(route), [route, session]);
-  return <VideoPlayer source={source} posterUri={useThumbnailUri(message)} />;
+  return <VideoPlayer source={source} posterUri={useThumbnailUri(message)} onLoad={settleLease} />;
 }
 
 /** Reads a view-once PDF into memory, and any other into a file that is deleted on unmount. */
 export function PdfPage({ message }: PageProps): ReactElement {
   const services = useServices();
   const { media } = message;
-  const leaseId = useLeaseId(message);
-  const { value, error, retry } = useResource<PdfViewProps['source']>(media.id, async signal =>
-    leaseId
-      ? { blob: await fetchBlob(services, getStreamRoute(media, leaseId), signal) }
-      : { uri: await downloadPdf(services, media, signal) },
+  const { value, error, retry } = useStreamResource<PdfViewProps['source']>(
+    message,
+    media.id,
+    async (route, signal) =>
+      message.viewOnce
+        ? { blob: await fetchBlob(services, route, signal) }
+        : { uri: await downloadPdf(services, media, signal) },
   );
   if (error !== undefined) return <LoadFailure error={error} onRetry={retry} />;
   return (
