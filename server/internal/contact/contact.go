@@ -69,5 +69,8 @@ func normalizePhoneNumber(input string) (string, bool) {
 		phonenumbers.IsPossibleNumberWithReason(number) != phonenumbers.IS_POSSIBLE {
 		return "", false
 	}
-	return phonenumbers.Format(number, phonenumbers.E164), true
+	// Each parse strips one national prefix, so a number with a repeated prefix has no stable form.
+	normalized := phonenumbers.Format(number, phonenumbers.E164)
+	reparsed, err := phonenumbers.Parse(normalized, phonenumbers.UNKNOWN_REGION)
+	return normalized, err == nil && phonenumbers.Format(reparsed, phonenumbers.E164) == normalized
 }

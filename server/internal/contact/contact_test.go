@@ -37,7 +37,7 @@ func TestMalformedContactsAreRefused(t *testing.T) {
 	for _, input := range []string{
 		"", "ines", "ines@", "ines@example", "ines prado@example.org", `"a b"@example.org`, "a@example.org, b@example.org",
 		"ines@example.org\r\nBcc: b@example.org", "in\x00es@example.org", strings.Repeat("a", 250) + "@example.org",
-		"020 7946 0123", "+44 20", "+1 555 0123", "+1 800 FLOWERS", "+1 202 555 0123 ext. 4",
+		"020 7946 0123", "+44 20", "+1 555 0123", "+1 800 FLOWERS", "+1 202 555 0123 ext. 4", "+91 00 00000 00000",
 	} {
 		_, err := contact.Normalize(input)
 
