@@ -3,6 +3,7 @@ package messages
 import (
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -10,8 +11,12 @@ import (
 	"porchlight/server/internal/store"
 )
 
-// maxBatchSize bounds the frames that one commit queues on a socket.
-const maxBatchSize = 32
+const (
+	// maxBatchSize bounds the frames that one commit queues on a socket.
+	maxBatchSize = 32
+	// maxQueueDuration bounds the backlog while the database stalls and each batch takes writeTimeout.
+	maxQueueDuration = 20 * time.Second
+)
 
 // pendingSend is a validated message that is waiting for its commit.
 type pendingSend struct {

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -27,6 +28,11 @@ type queuedSend struct {
 // sendInBatch queues sends while the group is locked, behind a send with its own transaction that
 // takes sequence 2. It returns "sequence text" or the error code for each of sends.
 func sendInBatch(t *testing.T, family apptest.Family, sends ...queuedSend) []string {
+	return sendAfterStall(t, family, 0, sends...)
+}
+
+// sendAfterStall is sendInBatch with the clock advanced by stallDuration while the group is locked.
+func sendAfterStall(t *testing.T, family apptest.Family, stallDuration time.Duration, sends ...queuedSend) []string {
 	quoted := family.Ana.SendText(family.GroupID, "quoted")
 	service := messages.NewService(family.Server.Pool, family.Server.Clock, realtime.NewHub(), nil, 1000)
 	tx, err := family.Server.Pool.Begin(t.Context())
@@ -49,6 +55,7 @@ func sendInBatch(t *testing.T, family apptest.Family, sends ...queuedSend) []str
 			}
 		})
 	}
+	family.Server.Clock.Advance(stallDuration)
 	require.NoError(t, tx.Commit(t.Context()))
 	replies.Wait()
 	return summaries[1:]
@@ -99,4 +106,12 @@ func TestQueueLongerThanOneBatchKeepsItsOrder(t *testing.T) {
 	summaries := sendInBatch(t, family, sends...)
 
 	require.Equal(t, []string{"34 text 31", "35 text 32", "42 text 39"}, []string{summaries[31], summaries[32], summaries[39]})
+}
+
+func TestSendQueuedForMoreThan20SecondsGetsARetryableRefusal(t *testing.T) {
+	family := apptest.CreateFamily(t)
+
+	summaries := sendAfterStall(t, family, 21*time.Second, queuedSend{family.Ben, uuid.New(), "late", nil})
+
+	require.Equal(t, []string{"service_unavailable"}, summaries)
 }

@@ -95,6 +95,10 @@ func (s *Service) commitBatch(groupID uuid.UUID, batch []pendingSend) (results [
 			results = slices.Repeat([]sendResult{{err: fmt.Errorf("panic in send: %v\n%s", value, debug.Stack())}}, len(batch))
 		}
 	}()
+	if s.clock.Now().Sub(batch[0].params.CreatedAt) > maxQueueDuration {
+		refusal := apperror.New(api.ErrorCodeServiceUnavailable, "message was queued for more than %s", maxQueueDuration)
+		return slices.Repeat([]sendResult{{err: refusal}}, len(batch))
+	}
 	ctx, endWrite := s.beginWrite(context.Background(), groupID)
 	defer endWrite()
 	var memberIDs []uuid.UUID
