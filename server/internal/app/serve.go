@@ -49,7 +49,8 @@ func Serve(ctx context.Context, dependencies Dependencies, selectHandler func(*A
 	dependencies.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 
 	tasks, ctx := errgroup.WithContext(ctx)
-	tasks.Go(func() error { return lock.Maintain(ctx) })
+	// A commit whose response was lost in a database crash is stored, but its event was never published.
+	tasks.Go(func() error { return lock.Maintain(ctx, app.hub.DisconnectAll) })
 	tasks.Go(func() error { return app.RunJobQueue(ctx) })
 	tasks.Go(func() error { return app.scheduler.RunSchedules(ctx) })
 	tasks.Go(func() error { return app.serveHTTP(ctx, listener, selectHandler(app), dependencies.Logger) })

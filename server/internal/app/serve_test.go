@@ -121,6 +121,22 @@ func TestShutdownLeavesNoGoroutine(t *testing.T) {
 	goleak.VerifyNone(t, earlierGoroutines)
 }
 
+func TestSocketsMustReconnectAfterALostDatabaseConnection(t *testing.T) {
+	t.Parallel()
+	pool := databasetest.NewPool(t)
+	serverURL, stop, result := startServingOnPool(t, pool, func(server *app.App) http.Handler { return server.Handler })
+	socket := apptest.AttachServer(t, serverURL, pool).CreateMember("Ines").OpenSocket()
+
+	_, err := pool.Exec(t.Context(), `
+		SELECT pg_terminate_backend(pid) FROM pg_locks
+		WHERE locktype = 'advisory' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`)
+
+	require.NoError(t, err)
+	socket.RequireClose(websocket.StatusTryAgainLater)
+	stop()
+	assert.NoError(t, <-result)
+}
+
 func TestOversizedHeaderIsRefused(t *testing.T) {
 	t.Parallel()
 	serverURL, stop, result := startServing(t, http.NotFound)

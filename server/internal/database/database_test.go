@@ -76,7 +76,7 @@ func TestInstanceLockIsTakenAgainAfterItsConnectionIsLost(t *testing.T) {
 	pool := databasetest.NewPool(t)
 	lock := acquireLock(t, pool)
 	result := make(chan error)
-	go func() { result <- lock.Maintain(t.Context()) }()
+	go func() { result <- lock.Maintain(t.Context(), func() {}) }()
 	t.Cleanup(func() { assert.NoError(t, <-result) })
 	firstHolder := getLockHolder(t, pool)
 
@@ -98,5 +98,5 @@ func TestInstanceStopsWhenAnotherTookTheLockInBetween(t *testing.T) {
 
 	acquireLock(t, pool)
 
-	assert.ErrorIs(t, lock.Maintain(t.Context()), database.ErrInstanceRunning)
+	assert.ErrorIs(t, lock.Maintain(t.Context(), func() {}), database.ErrInstanceRunning)
 }

@@ -61,9 +61,9 @@ func (l *InstanceLock) acquire(ctx context.Context) error {
 	return nil
 }
 
-// Maintain blocks until ctx ends, and takes the lock again whenever its connection is lost. It
-// returns ErrInstanceRunning when another process took the lock in between.
-func (l *InstanceLock) Maintain(ctx context.Context) error {
+// Maintain blocks until ctx ends. Whenever its connection is lost, it takes the lock again and calls
+// onReconnect. It returns ErrInstanceRunning when another process took the lock in between.
+func (l *InstanceLock) Maintain(ctx context.Context, onReconnect func()) error {
 	for {
 		// The connection listens on no channel, so the wait ends only with the connection or ctx.
 		_, _ = l.connection.WaitForNotification(ctx)
@@ -81,6 +81,7 @@ func (l *InstanceLock) Maintain(ctx context.Context) error {
 			case <-time.After(reconnectInterval):
 			}
 		}
+		onReconnect()
 	}
 }
 

@@ -121,9 +121,20 @@ func (h *Hub) Close() {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.closed = true
+	h.closeSocketsLocked(websocket.StatusGoingAway)
+}
+
+// DisconnectAll closes every socket with 1013, so that the apps reconnect and read what they missed.
+func (h *Hub) DisconnectAll() {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	h.closeSocketsLocked(websocket.StatusTryAgainLater)
+}
+
+func (h *Hub) closeSocketsLocked(status websocket.StatusCode) {
 	for _, sockets := range h.socketsByUser {
 		for _, socket := range sockets {
-			socket.close(websocket.StatusGoingAway)
+			socket.close(status)
 		}
 	}
 }
