@@ -52,8 +52,12 @@ func (s *Service) RequestCode(ctx context.Context, request api.SignInCodeRequest
 			return err
 		}
 		if state.hasIssuedCode() {
-			// The app asks for a code before it shows the field for the operator's one.
-			return nil
+			// The app asks for a code before it shows the field for the operator's one. That code stays
+			// valid, and the request meets the usual limits, which would otherwise reveal the contact.
+			if err := state.countRequest(); err != nil {
+				return err
+			}
+			return state.save(ctx, queries)
 		}
 		if found.invitation != nil && !state.Deliverable {
 			// The invited person first chose "Sign in", which sent nothing to wait for.

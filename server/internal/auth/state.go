@@ -63,18 +63,29 @@ func (s *signInState) save(ctx context.Context, queries *store.Queries) error {
 	return nil
 }
 
-// startRequest replaces the unused code with a new request, and keeps the failure count.
-func (s *signInState) startRequest(deliverable bool) error {
+// countRequest applies the daily limit and the resend interval to a request, and records its time.
+func (s *signInState) countRequest() error {
 	if len(s.UnusedRequestTimes) >= maxUnusedCodes {
 		return apperror.NewRetryable(api.ErrorCodeCodeLimitReached, s.UnusedRequestTimes[0].Add(unusedCodeWindow).Sub(s.now),
 			fmt.Sprintf("contact has %d unused codes within 24 hours", maxUnusedCodes))
 	}
-	if s.RequestedAt != nil && s.now.Sub(*s.RequestedAt) < resendInterval {
-		return apperror.NewRetryable(api.ErrorCodeCodeResendTooSoon, s.RequestedAt.Add(resendInterval).Sub(s.now),
-			"the previous code is unused and less than 60 seconds old")
+	if s.RequestID != nil && len(s.UnusedRequestTimes) > 0 {
+		lastRequestTime := s.UnusedRequestTimes[len(s.UnusedRequestTimes)-1]
+		if remaining := lastRequestTime.Add(resendInterval).Sub(s.now); remaining > 0 {
+			return apperror.NewRetryable(api.ErrorCodeCodeResendTooSoon, remaining,
+				"the previous code is unused and less than 60 seconds old")
+		}
+	}
+	s.UnusedRequestTimes = append(s.UnusedRequestTimes, s.now)
+	return nil
+}
+
+// startRequest replaces the unused code with a new request, and keeps the failure count.
+func (s *signInState) startRequest(deliverable bool) error {
+	if err := s.countRequest(); err != nil {
+		return err
 	}
 	s.RequestID, s.RequestedAt, s.Deliverable, s.CodeHash = new(uuid.New()), &s.now, deliverable, nil
-	s.UnusedRequestTimes = append(s.UnusedRequestTimes, s.now)
 	return nil
 }
 
