@@ -22,7 +22,7 @@ var accents = &unicode.RangeTable{R16: []unicode.Range16{
 // baseLetters maps the letters and quotes that Unicode does not decompose.
 var baseLetters = strings.NewReplacer(
 	"ø", "o", "ł", "l", "đ", "d", "ħ", "h", "ı", "i", "æ", "ae", "œ", "oe",
-	"’", "'", "‘", "'", "“", `"`, "”", `"`,
+	"’", "'", "‘", "'", "ʼ", "'", "׳", "'", "“", `"`, "”", `"`, "„", `"`, "״", `"`,
 )
 
 // splitWords returns the words of text without case, accents, width and invisible characters.

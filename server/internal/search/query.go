@@ -1,6 +1,7 @@
 package search
 
 import (
+	"cmp"
 	"fmt"
 	"strconv"
 	"strings"
@@ -24,6 +25,10 @@ type query struct {
 
 func parseQuery(text string) query {
 	words := splitWords(text)
+	for index, word := range words {
+		// The quotes around a phrase are not part of the text to find.
+		words[index] = cmp.Or(strings.Trim(word, `"`), word)
+	}
 	parsed := query{keys: buildQueryKeys(words)}
 	for _, word := range words {
 		parsed.patterns = append(parsed.patterns, "%"+likeEscaper.Replace(word)+"%")

@@ -11,6 +11,10 @@ const BASE_LETTERS: Record<string, string> = {
   ς: 'σ',
   '‘': "'",
   '’': "'",
+  ʼ: "'",
+  '׳': "'",
+  '״': '"',
+  '„': '"',
   '“': '"',
   '”': '"',
 };
@@ -27,7 +31,10 @@ export function foldText(text: string): string {
   return Array.from(unmarkedText.toLowerCase(), letter => BASE_LETTERS[letter] ?? letter).join('');
 }
 
-/** Returns the folded words of a search query. */
+/** Returns the folded words of a search query, without the quotes around a phrase. */
 export function splitSearchTerms(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
+  return foldText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map(word => word.replace(/^"+|"+$/g, '') || word);
 }

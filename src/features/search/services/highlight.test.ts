@@ -19,6 +19,13 @@ test.each([
   ['pointed Hebrew', 'שָׁלוֹם Omar', 'שלום', '[שָׁלוֹם] Omar'],
   ['Japanese, where a dakuten differs', 'かき がき', 'がき', 'かき [がき]'],
   ['text after emoji', '😂😂 cake', 'cake', '😂😂 [cake]'],
+  ['an emoji with its skin tone', 'yes 👍🏽', '👍', 'yes [👍🏽]'],
+  ['a joined emoji in one segment', 'us 👨‍👩‍👧', '👨‍👩‍👧', 'us [👨‍👩‍👧]'],
+  ['decomposed Hangul', '\u1100\u1161\u110c\u1169\u11a8', '족', '\u1100\u1161[\u110c\u1169\u11a8]'],
+  ['half-width kana', 'ｶﾞｰﾃﾞﾝ', 'ガー', '[ｶﾞｰ]ﾃﾞﾝ'],
+  ['Turkish capitals', 'DİYARBAKIR', 'diyarbakır', '[DİYARBAKIR]'],
+  ['a Hebrew geresh', 'ג׳ירפה', "ג'ירפה", '[ג׳ירפה]'],
+  ['a phrase in quotes', 'the lake house', '“lake house”', 'the [lake] [house]'],
   ['punctuation literally', 'a.c abc', 'a.c', '[a.c] abc'],
   ['a typographic apostrophe', 'Rosa’s pie', "rosa's", '[Rosa’s] pie'],
 ])('highlights %s', (_, text, query, expected) => {

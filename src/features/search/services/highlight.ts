@@ -4,6 +4,13 @@ import { foldText, splitSearchTerms } from '@shared/utils/foldText';
 const CONTEXT_LENGTH = 24;
 const MAX_EXCERPT_LENGTH = 240;
 
+/**
+ * A flag, or a character with its marks, skin tone, Hangul jamo and joined emoji. No segment
+ * boundary may fall inside one. Hermes has no `Intl.Segmenter`.
+ */
+const GRAPHEME =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|[\u1160-\u11ff\uff9e\uff9f]|\u200d\S)*/gu;
+
 export interface TextSegment {
   text: string;
   isMatch: boolean;
@@ -40,12 +47,7 @@ function findExcerptStart(characters: string[], firstMatchIndex: number): number
  * The result starts shortly before the first match.
  */
 export function createExcerpt(text: string, query: string): TextSegment[] {
-  // A character keeps its combining marks, so that no segment boundary separates them.
-  const characters =
-    text
-      .replace(/\s+/g, ' ')
-      .trim()
-      .match(/.\p{M}*/gu) ?? [];
+  const characters = text.replace(/\s+/g, ' ').trim().match(GRAPHEME) ?? [];
   const matches = markMatches(characters, query);
   const start = findExcerptStart(characters, matches.indexOf(true));
 
