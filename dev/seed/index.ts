@@ -39,6 +39,12 @@ function scheduleAccounts(timeline: Timeline, seeder: FamilySeeder): void {
     timeline.addEvent({ daysAgo: 35, time: '17:00' }, () => seeder.addPerson(key));
     if (key !== 'victor') timeline.addEvent({ minutesAgo: 150 }, () => seeder.readAllGroups(key));
   }
+  timeline.addEvent({ daysAgo: 21, time: '10:00' }, () =>
+    seeder.people.victor.http.delete(`/groups/${seeder.getGroup(cousins).id}/membership`),
+  );
+  timeline.addEvent({ daysAgo: 1, time: '9:00' }, () =>
+    seeder.people.carmen.http.patch('/me', { emailReminders: true }),
+  );
   timeline.addEvent({ daysAgo: 15, time: '9:00' }, () => {
     const { elena, victor } = seeder.people;
     return elena.http.patch(`/admin/users/${victor.id}`, { status: 'deactivated' });

@@ -2,7 +2,13 @@ import type { GroupScript } from '../script';
 
 export const cousins: GroupScript = {
   settings: { name: 'Cousins', retentionDays: 7 },
-  members: { rosa: {}, theo: { canDownload: true }, maya: { canDownload: true }, daniel: {} },
+  members: {
+    rosa: {},
+    theo: { canDownload: true },
+    maya: { canDownload: true },
+    daniel: {},
+    victor: {},
+  },
   exchanges: [
     {
       daysAgo: 33,
