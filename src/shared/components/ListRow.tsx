@@ -31,17 +31,20 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="bodyMedium" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {subtitle}
+      {/* `trailing` wraps under the text when it would leave less than the text's flex basis. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[128px]">
+          <Text variant="bodyMedium" color={titleColor}>
+            {title}
           </Text>
-        )}
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!onPress) {
