@@ -109,6 +109,17 @@ test('closing the preview leaves no file on the phone', async ({ theo, openGroup
   await expect.poll(() => listPhoneFiles(page)).toEqual([]);
 });
 
+test('the sender keeps no file of a view-once video', async ({ theo, openGroupChat }) => {
+  const page = await openGroupChat(theo);
+  await pickFiles(page, 'Video', VIDEO_PATH);
+  await page.getByRole('switch', { name: 'View once' }).click();
+
+  await sendPreview(page);
+
+  await expect(page.getByText('View once · Unopened')).toBeVisible();
+  await expect.poll(() => listPhoneFiles(page)).toEqual([]);
+});
+
 test('cancelling an upload removes its bubble and its file', async ({ theo, openGroupChat }) => {
   const page = await openGroupChat(theo);
   await page.route('**/media', () => undefined);

@@ -14,7 +14,7 @@ export function CaptionBar({ draft }: { draft: AttachmentDraft }): ReactElement 
   const toggleColor = isViewOnce ? 'onPrimary' : 'text';
   return (
     <View className="gap-2 px-3 pb-2 pt-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <PressableScale
           role="switch"
           aria-label={t('preview.viewOnce')}
@@ -34,7 +34,7 @@ export function CaptionBar({ draft }: { draft: AttachmentDraft }): ReactElement 
           </View>
         </PressableScale>
         {isViewOnce && (
-          <Text variant="caption" color="textSecondary" numberOfLines={4} className="flex-1">
+          <Text variant="caption" color="textSecondary" className="min-w-[180px] flex-1">
             {t('preview.viewOnceHint')}
           </Text>
         )}
