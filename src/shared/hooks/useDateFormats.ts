@@ -1,6 +1,9 @@
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { t } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from './usePlatform';
 
@@ -21,7 +24,6 @@ export interface DateFormats {
 }
 
 export function useDateFormats(): DateFormats {
-  const { t } = useTranslation();
   const { uses24HourClock } = usePlatform().device;
 
   return useMemo(() => {
@@ -56,5 +58,5 @@ export function useDateFormats(): DateFormats {
         return formatTimestamp(instant);
       },
     };
-  }, [t, uses24HourClock]);
+  }, [uses24HourClock]);
 }

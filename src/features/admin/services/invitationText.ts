@@ -1,4 +1,5 @@
-import { differenceInHours, format } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { format } from 'date-fns/format';
 import { t } from 'i18next';
 
 import type { Invitation, InvitationStatus } from '@shared/api';

@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Message } from '@shared/api';
 import type { OutboxEntry } from '@shared/outbox';
