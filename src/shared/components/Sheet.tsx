@@ -52,7 +52,14 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet as tall as its content. Text entry belongs on a screen instead. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement | null {
+  // Most sheets are never opened, so none mounts or renders with its screen until it is.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isOpen && !hasOpened) setHasOpened(true);
+  return hasOpened ? <MountedSheet {...props} /> : null;
+}
+
+function MountedSheet({
   isOpen,
   onClose,
   title,
