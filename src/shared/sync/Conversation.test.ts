@@ -177,3 +177,48 @@ describe('loadAround', () => {
     expect(getDisplayedRange()).toEqual({ first: '951', last: '1000', count: 50 });
   });
 });
+
+describe('a full window of 500 messages', () => {
+  async function openFullWindow() {
+    const conversation = await openWithHistory(700);
+    for (let pageCount = 1; pageCount < 10; pageCount++) await conversation.loadOlder();
+    return conversation;
+  }
+
+  it('drops its newest messages when an older page loads', async () => {
+    const conversation = await openFullWindow();
+
+    await conversation.loadOlder();
+
+    expect(getDisplayedRange()).toEqual({ first: '151', last: '450', count: 300 });
+    expect(conversation.store.getState().hasNewer).toBe(true);
+  });
+
+  it('drops its oldest messages on the way back to the newest', async () => {
+    const conversation = await openFullWindow();
+    await conversation.loadOlder();
+
+    while (conversation.store.getState().hasNewer) await conversation.loadNewer();
+
+    expect(getDisplayedRange()).toEqual({ first: '401', last: '700', count: 300 });
+  });
+
+  it('leaves no gap when both ends load at once', async () => {
+    const conversation = await openFullWindow();
+    for (let pageCount = 0; pageCount < 2; pageCount++) await conversation.loadOlder();
+    for (let pageCount = 0; pageCount < 3; pageCount++) await conversation.loadNewer();
+
+    await Promise.all([conversation.loadOlder(), conversation.loadNewer()]);
+
+    expect(getDisplayedRange()).toEqual({ first: '301', last: '650', count: 350 });
+  });
+
+  it('appends a live message', async () => {
+    await openFullWindow();
+
+    app.server.postMessage('family', 'new');
+    await advanceClock();
+
+    expect(getDisplayedRange()).toEqual({ first: '201', last: 'new', count: 501 });
+  });
+});

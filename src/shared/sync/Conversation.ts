@@ -7,9 +7,13 @@ import { type GroupReplica, PAGE_SIZE } from './GroupReplica';
 import {
   applySenderNames,
   containsSequence,
+  type Direction,
   extendWindow,
+  isAdjacentPage,
   mergeIntoWindow,
+  mergeUntilFull,
   type MessageWindow,
+  trimWindow,
 } from './messageWindow';
 
 /** A target at most this many sequences below the window extends it instead of replacing it. */
@@ -42,8 +46,6 @@ interface ConversationSource {
   getReplica: () => GroupReplica | undefined;
   getMembers: () => GroupMember[] | undefined;
 }
-
-type Direction = 'older' | 'newer';
 
 /** The messages of one group that are in memory while a screen shows them. */
 export class Conversation {
@@ -80,7 +82,9 @@ export class Conversation {
   }
 
   applyMessages(messages: Message[]): void {
-    if (this.window) this.setWindow(mergeIntoWindow(this.window, messages));
+    // A catch-up can be of any length. Live messages always append, so that the list follows them.
+    const merge = messages.length > PAGE_SIZE ? mergeUntilFull : mergeIntoWindow;
+    if (this.window) this.setWindow(merge(this.window, messages));
   }
 
   refreshSenderNames(): void {
@@ -162,9 +166,11 @@ export class Conversation {
     let isComplete = false;
     const onPage = (page: MessageWindow): void => {
       if (generation !== this.generation || !this.window) return;
+      // The window may have been trimmed during the read. The loop then reads from its new bound.
+      if (!isAdjacentPage(this.window, page)) return;
       const isAtEnd = direction === 'older' ? page.lowerBound === 0 : page.upperBound === Infinity;
       isComplete = isAtEnd || page.messages.length > 0;
-      this.setWindow(extendWindow(this.window, page));
+      this.setWindow(trimWindow(extendWindow(this.window, page), direction));
     };
 
     this.store.setState({ [loadingFlag]: true, hasPageError: false });

@@ -144,7 +144,7 @@ describe('messages', () => {
     warn.mockRestore();
   });
 
-  it('applies 5,000 missed messages in one batch per page', async () => {
+  it('caches 5,000 missed messages, and displays the first 500 in one batch per page', async () => {
     await app.signIn();
     const conversation = await app.openConversation();
     await app.setOnline(false);
@@ -154,8 +154,12 @@ describe('messages', () => {
 
     await app.setOnline(true);
 
-    expect(app.getDisplayedTexts()).toHaveLength(5000);
-    expect(messageLists.size).toBe(25);
+    expect(app.getDisplayedTexts()).toHaveLength(500);
+    expect(app.getDisplayedTexts()[0]).toBe('1');
+    expect(messageLists.size).toBe(3);
+    await app.setOnline(false);
+    await conversation.loadLatest();
+    expect(app.getDisplayedTexts().at(-1)).toBe('5000');
   });
 });
 

@@ -2,6 +2,13 @@ import type { GroupMember, Message } from '@shared/api';
 
 import { applyChangedQuotes, getChangedQuotes, mergeMessage } from './messageMerge';
 
+/** Bounds the memory of an open chat, and the work of each change to its list. */
+const MAX_WINDOW_SIZE = 500;
+/** Well below the maximum: FlashList holds its scroll position only if the row count changes. */
+const TRIMMED_WINDOW_SIZE = 300;
+
+export type Direction = 'older' | 'newer';
+
 /** Every message of a group whose sequence lies between two inclusive bounds, oldest first. */
 export interface MessageWindow {
   messages: Message[];
@@ -54,6 +61,31 @@ export function extendWindow(window: MessageWindow, page: MessageWindow): Messag
   const lowerBound = Math.min(window.lowerBound, page.lowerBound);
   const upperBound = Math.max(window.upperBound, page.upperBound);
   return mergeIntoWindow({ messages: window.messages, lowerBound, upperBound }, page.messages);
+}
+
+/** False when a message could lie between `window` and `page`. */
+export function isAdjacentPage(window: MessageWindow, page: MessageWindow): boolean {
+  return page.lowerBound <= window.upperBound + 1 && page.upperBound >= window.lowerBound - 1;
+}
+
+function keepOldest(window: MessageWindow, size: number): MessageWindow {
+  const messages = window.messages.slice(0, size);
+  return { ...window, messages, upperBound: messages.at(-1)!.sequence };
+}
+
+/** Shortens an oversized `window` to the messages at its `keptEnd`. */
+export function trimWindow(window: MessageWindow, keptEnd: Direction): MessageWindow {
+  if (window.messages.length <= MAX_WINDOW_SIZE) return window;
+  if (keptEnd === 'older') return keepOldest(window, TRIMMED_WINDOW_SIZE);
+  const messages = window.messages.slice(-TRIMMED_WINDOW_SIZE);
+  return { ...window, messages, lowerBound: messages[0]!.sequence };
+}
+
+/** As `mergeIntoWindow`, but a full window detaches from the newest message instead of growing. */
+export function mergeUntilFull(window: MessageWindow, incoming: Message[]): MessageWindow {
+  const merged = mergeIntoWindow(window, incoming);
+  const size = Math.max(MAX_WINDOW_SIZE, window.messages.length);
+  return merged.messages.length > size ? keepOldest(merged, size) : merged;
 }
 
 /** A rename changes no revision, so cached messages take their names from the member list. */

@@ -56,8 +56,10 @@ export function useScrollTarget({
   });
   const [isOpening, setIsOpening] = useState(anchor !== 'latest');
   const anchorIndex = findAnchorIndex(rows, anchor);
-  // Removing the unread divider must not mount the list again.
-  const isAnchorResolved = anchorIndex >= 0 || (anchor === 'unread' && !unread);
+  // The list mounts again when its anchor row first appears, but not when that row is removed.
+  const [resolvedMountCount, setResolvedMountCount] = useState<number>();
+  const isAnchorResolved = resolvedMountCount === mountCount;
+  if (anchorIndex >= 0 && !isAnchorResolved) setResolvedMountCount(mountCount);
 
   const remountList = useCallback((nextAnchor: Anchor) => {
     setMount(mount => ({ anchor: nextAnchor, mountCount: mount.mountCount + 1 }));

@@ -25,20 +25,20 @@ async function runAccessibilityAction(bubbleLabel: RegExp, actionName: string) {
   );
 }
 
-describe('with 10,000 messages loaded', () => {
+describe('with a full window of 500 messages', () => {
   /** Opens the chat, and returns a function that lists the texts of the rows rendered since. */
   async function openLongChat() {
-    const lastMessage = harness.server.postNumberedMessages('family', 10_000).at(-1)!;
+    const lastMessage = harness.server.postNumberedMessages('family', 500).at(-1)!;
     harness.server.setReadMarker(lastMessage.id);
     await openChat();
     await settleApp(undefined, READ_DELAY_MS);
     const messages = harness.server.listMessages('family').slice(0, -50);
-    const olderPage = { status: 200, data: { messages, revision: 10_000, hasMore: false } };
+    const olderPage = { status: 200, data: { messages, revision: 500, hasMore: false } };
     harness.server.interceptRequest = ({ params }) =>
       params.beforeSequence ? olderPage : undefined;
     await settleApp(() => void harness.services.sync.getConversation('family').loadOlder());
     await settleApp(undefined, READ_DELAY_MS);
-    expect(harness.getDisplayedTexts()).toHaveLength(10_000);
+    expect(harness.getDisplayedTexts()).toHaveLength(500);
     // Every render of a row calls this hook once.
     const hook = jest.spyOn(bubbleAccessibility, 'useBubbleAccessibility').mockClear();
     return () => hook.mock.calls.map(([row]) => row.content.text);
