@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getAvatarHue, inactiveAvatarGradient } from '@shared/theme';
@@ -16,7 +16,7 @@ interface AvatarProps {
   isInactive?: boolean;
 }
 
-export function Avatar({
+export const Avatar = memo(function Avatar({
   id,
   name,
   kind = 'person',
@@ -47,4 +47,4 @@ export function Avatar({
       </Text>
     </View>
   );
-}
+});

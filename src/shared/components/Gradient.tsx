@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ interface GradientProps {
 }
 
 /** Fills its parent with a diagonal gradient. The parent clips it with `overflow-hidden`. */
-export function Gradient({ from, to }: GradientProps): ReactElement {
+export const Gradient = memo(function Gradient({ from, to }: GradientProps): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
@@ -23,4 +23,4 @@ export function Gradient({ from, to }: GradientProps): ReactElement {
       </Svg>
     </View>
   );
-}
+});

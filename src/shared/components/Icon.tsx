@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorToken, useTheme } from '@shared/theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'primary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

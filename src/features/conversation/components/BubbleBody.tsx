@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type AccessibilityProps, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@shared/components';
@@ -10,6 +9,7 @@ import { getMessagePreview } from '@shared/utils/getMessagePreview';
 import { type DeliveryState, getDeliveryState } from '../services/messageContent';
 import { getTextDirection } from '../services/messageText';
 import { getRowMessage, type MessageRow } from '../services/RowBuilder';
+import { translateRowText as t } from '../services/translateRowText';
 import { MessageText } from './MessageText';
 
 /** The width of a delivery icon and its gap, in digits. */
@@ -42,7 +42,6 @@ export function BubbleBody({
   onLongPress,
   ...accessibilityProps
 }: BubbleBodyProps): ReactElement {
-  const { t } = useTranslation('conversation');
   const time = useDateFormats().formatTime(row.createdAtMs);
   const message = getRowMessage(row);
   const bubbleColor = row.isOwn ? 'onBubbleOwnSecondary' : 'textSecondary';

@@ -13,6 +13,7 @@ import { ChatContext } from '../hooks/useChatContext';
 import { useMessageActions } from '../hooks/useMessageActions';
 import { useRows } from '../hooks/useRows';
 import { useScrollTarget } from '../hooks/useScrollTarget';
+import { REACTION_EMOJIS } from '../services/reactions';
 import { createChatStore } from '../store/chatStore';
 import { Composer, PostingNotice } from './Composer';
 import { ListNotice, MessageListSkeleton } from './ListPlaceholders';
@@ -39,8 +40,18 @@ export function Chat({ group, routeParams }: ChatProps): ReactElement {
   const target = useScrollTarget({ conversation, rows, unread, routeParams, store });
   const { showLatest, showMessage } = target;
   const context = useMemo(
-    () => ({ userId, canPost, store, actions, showMessage }),
-    [actions, canPost, showMessage, store, userId],
+    () => ({
+      userId,
+      canPost,
+      store,
+      actions,
+      showMessage,
+      reactionLabels: REACTION_EMOJIS.map(emoji => ({
+        emoji,
+        label: t('reactions.react', { emoji }),
+      })),
+    }),
+    [actions, canPost, showMessage, store, t, userId],
   );
 
   // Whatever the user sends is scrolled into view.

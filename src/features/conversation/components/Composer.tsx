@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -43,7 +43,7 @@ interface ComposerProps {
   inputRef: Ref<TextInputHandle>;
 }
 
-export function Composer({ group, inputRef }: ComposerProps): ReactElement {
+export const Composer = memo(function Composer({ group, inputRef }: ComposerProps): ReactElement {
   const { t } = useTranslation('conversation');
   const composer = useComposer(group.id);
   const { editedMessage, replyTo } = composer;
@@ -100,7 +100,7 @@ export function Composer({ group, inputRef }: ComposerProps): ReactElement {
       <DiscardChangesGuard hasChanges={composer.hasUnsavedEdit} />
     </View>
   );
-}
+});
 
 /** Replaces the composer when the group's posting policy excludes the user. */
 export function PostingNotice(): ReactElement {

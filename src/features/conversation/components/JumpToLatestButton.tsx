@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ interface JumpToLatestButtonProps {
   onPress: () => void;
 }
 
-export function JumpToLatestButton({
+export const JumpToLatestButton = memo(function JumpToLatestButton({
   newMessageCount: count,
   onPress,
 }: JumpToLatestButtonProps): ReactElement {
@@ -34,4 +34,4 @@ export function JumpToLatestButton({
       </View>
     </PressableScale>
   );
-}
+});

@@ -17,6 +17,8 @@ import { DaySeparator, UnreadDivider } from './Separators';
 
 /** In list heights from either end. */
 const PREFETCH_THRESHOLD = 2;
+/** In dp beyond each end of the viewport, where rows are mounted ahead of scrolling. */
+const DRAW_DISTANCE = 250;
 /** Leaves the end of the previous message visible above the opening position. */
 const INITIAL_SCROLL_PARAMS = { viewOffset: -64 };
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
@@ -77,6 +79,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={target.initialIndex}
         initialScrollIndexParams={
           target.initialIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS

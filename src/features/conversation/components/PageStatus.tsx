@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -11,7 +11,11 @@ interface PageStatusProps {
 }
 
 /** Progress or failure at an end of the list. Its height is the same in every state. */
-export function PageStatus({ isLoading, hasError, onRetry }: PageStatusProps): ReactElement {
+export const PageStatus = memo(function PageStatus({
+  isLoading,
+  hasError,
+  onRetry,
+}: PageStatusProps): ReactElement {
   const { t } = useTranslation('conversation');
   return (
     <View className="min-h-11 items-center justify-center">
@@ -35,4 +39,4 @@ export function PageStatus({ isLoading, hasError, onRetry }: PageStatusProps): R
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Message } from '@shared/api';
@@ -8,6 +7,7 @@ import { Text } from '@shared/components';
 
 import { useChatContext, useReactions } from '../hooks/useChatContext';
 import { countReactions, findUserEmoji } from '../services/reactions';
+import { translateRowText as t } from '../services/translateRowText';
 
 interface ReactionChipsProps {
   message: Message;
@@ -16,7 +16,6 @@ interface ReactionChipsProps {
 
 /** The count of each emoji under a bubble. A press shows who reacted. */
 export function ReactionChips({ message, rowKey }: ReactionChipsProps): ReactElement | null {
-  const { t } = useTranslation('conversation');
   const { actions, userId } = useChatContext();
   const reactions = useReactions(message);
   if (reactions.length === 0) return null;

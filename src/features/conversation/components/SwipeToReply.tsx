@@ -15,6 +15,7 @@ import { usePlatform } from '@shared/hooks';
 
 const REPLY_THRESHOLD = 60;
 const MAX_OFFSET = 84;
+const ENTRANCE_DISTANCE = 14;
 const ACTIVATION_OFFSET = 14;
 /** Below `ACTIVATION_OFFSET`, so that a diagonal drag scrolls the list. */
 const VERTICAL_TOLERANCE = 10;
@@ -36,16 +37,29 @@ function ReplyIndicator({ offset }: { offset: SharedValue<number> }): ReactEleme
 interface SwipeToReplyProps {
   isEnabled: boolean;
   onReply: () => void;
+  /** Below 1, fades and lowers the children. One animated view per row serves both effects. */
+  entranceProgress: SharedValue<number>;
   children: ReactNode;
 }
 
 /** Calls `onReply` when the user releases its children past `REPLY_THRESHOLD` to the right. */
-export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps): ReactElement {
+export function SwipeToReply({
+  isEnabled,
+  onReply,
+  entranceProgress,
+  children,
+}: SwipeToReplyProps): ReactElement {
   const { haptics } = usePlatform();
   const [isSwiping, setIsSwiping] = useState(false);
   const touchStartX = useSharedValue(0);
   const offset = useSharedValue(0);
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({
+    opacity: entranceProgress.get(),
+    transform: [
+      { translateX: offset.get() },
+      { translateY: (1 - entranceProgress.get()) * ENTRANCE_DISTANCE },
+    ],
+  }));
   const signalThreshold = useCallback(() => haptics.triggerFeedback('selection'), [haptics]);
 
   const gesture = useMemo(

@@ -1,23 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
 
 import { splitLinks } from '../services/messageText';
-import { REACTION_EMOJIS } from '../services/reactions';
 import { getRowMessage, type MessageRow } from '../services/RowBuilder';
+import { translateRowText as t } from '../services/translateRowText';
 import { useChatContext } from './useChatContext';
 
 /** Offers a row's gestures and links to screen readers as custom actions. */
 export function useBubbleAccessibility(row: MessageRow): AccessibilityProps {
-  const { t } = useTranslation('conversation');
-  const { actions, canPost } = useChatContext();
+  const { actions, canPost, reactionLabels } = useChatContext();
   const message = getRowMessage(row);
   if (message?.deletedAt) return {};
 
   const handlers = new Map<string, () => void>();
   if (message) {
     if (canPost) handlers.set(t('actions.reply'), () => actions.startReply(message));
-    for (const emoji of REACTION_EMOJIS) {
-      handlers.set(t('reactions.react', { emoji }), () => actions.toggleReaction(message, emoji));
+    for (const { emoji, label } of reactionLabels) {
+      handlers.set(label, () => actions.toggleReaction(message, emoji));
     }
   }
   for (const { url } of splitLinks(row.content.text ?? '')) {

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { Message, Reaction } from '@shared/api';
+import type { Emoji, Message, Reaction } from '@shared/api';
 import { useRequiredContext } from '@shared/hooks';
 
 import { applyReaction } from '../services/reactions';
@@ -12,6 +12,8 @@ import type { MessageActions } from './useMessageActions';
 export interface ChatContextValue {
   userId: string;
   canPost: boolean;
+  /** The screen reader action of each emoji, translated once for all rows. */
+  reactionLabels: { emoji: Emoji; label: string }[];
   store: ChatStore;
   actions: MessageActions;
   showMessage(sequence: number): void;

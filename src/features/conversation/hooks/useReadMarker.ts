@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import type { Message } from '@shared/api';
 import { useServices } from '@shared/services';
@@ -8,13 +8,17 @@ import { getRowMessage, type Row } from '../services/RowBuilder';
 /** Returns a callback for the visible rows. While `isEnabled`, the newest is marked as read. */
 export function useReadMarker(isEnabled: boolean): (visibleRows: Row[]) => void {
   const { sync } = useServices();
-  const [newestVisible, setNewestVisible] = useState<Message>();
+  // A ref, so that scrolling does not render the list again.
+  const newestVisibleRef = useRef<Message>(undefined);
 
-  useEffect(() => {
-    if (newestVisible && isEnabled) sync.markRead(newestVisible.groupId, newestVisible);
-  }, [isEnabled, newestVisible, sync]);
+  const markNewestRead = useCallback(() => {
+    const message = newestVisibleRef.current;
+    if (message && isEnabled) sync.markRead(message.groupId, message);
+  }, [isEnabled, sync]);
+  useEffect(markNewestRead, [markNewestRead]);
 
-  return useCallback(visibleRows => {
-    setNewestVisible(visibleRows.map(getRowMessage).filter(Boolean).pop());
-  }, []);
+  return visibleRows => {
+    newestVisibleRef.current = visibleRows.map(getRowMessage).filter(Boolean).pop();
+    markNewestRead();
+  };
 }
