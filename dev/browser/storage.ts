@@ -9,8 +9,6 @@ import type {
   TokenStore,
 } from '@platform';
 
-import { selectRange } from '../fakes/storage';
-
 // Each tab is one phone: sessionStorage belongs to a tab and survives its reloads, and it holds
 // the name of the tab's IndexedDB database.
 
@@ -72,8 +70,13 @@ export class BrowserCache implements EncryptedCache {
     return (await this.database.get('cache', key))?.value ?? null;
   }
 
-  async readRange(range: CacheRange): Promise<CacheEntry[]> {
-    return selectRange(await this.database.getAll('cache', createPrefixRange(range.prefix)), range);
+  /** Reads only the entries that it returns, as the phone's indexed query does. */
+  async readRange({ prefix, beforeKey, limit }: CacheRange): Promise<CacheEntry[]> {
+    const { store } = this.database.transaction('cache');
+    const upperKey = beforeKey ?? `${prefix}\uffff`;
+    const range = IDBKeyRange.bound(prefix, upperKey, false, true);
+    const excluded = limit && (await (await store.openKeyCursor(range, 'prev'))?.advance(limit));
+    return store.getAll(excluded ? IDBKeyRange.bound(excluded.key, upperKey, true, true) : range);
   }
 
   async writeBatch(operations: CacheOperation[]): Promise<void> {
