@@ -77,14 +77,6 @@ func (h *Hub) PublishToAll(frame any) {
 	}
 }
 
-// PublishToDevice queues frame on the sockets of deviceID.
-func (h *Hub) PublishToDevice(deviceID uuid.UUID, frame any) {
-	payload := encodeFrame(frame)
-	h.mutex.RLock()
-	defer h.mutex.RUnlock()
-	enqueueOnAll(h.socketsByDevice[deviceID], payload)
-}
-
 // PublishMembershipChanged tells userIDs to read groupID again.
 func (h *Hub) PublishMembershipChanged(groupID uuid.UUID, userIDs []uuid.UUID) {
 	h.Publish(userIDs, api.MembershipFrame{

@@ -7,7 +7,7 @@ const CODE_PATTERN = /^[A-Z2-9]{8}$/;
 const SEPARATORS = /[\s\p{Pd}]/gu;
 
 /** Ignores case, spaces and hyphens, and reads 0 as O and 1 as I. */
-export function normalizeInvitationCode(text: string): string {
+function normalizeInvitationCode(text: string): string {
   return normalizeInput(text)
     .replace(SEPARATORS, '')
     .toUpperCase()

@@ -21,13 +21,13 @@ import { OutboxStorage } from './OutboxStorage';
 
 const PENDING_TIMEOUT_MS = 10 * 60_000;
 
-export interface OutgoingText {
+interface OutgoingText {
   groupId: string;
   text: string;
   replyTo?: Quote | null;
 }
 
-export interface OutgoingAttachment {
+interface OutgoingAttachment {
   groupId: string;
   attachment: Attachment;
   text?: string | null;

@@ -1,5 +1,4 @@
 export { useOutboxEntries, useOutboxGroupIds, useUploadProgress } from './hooks';
 export { Outbox } from './Outbox';
-export type { OutgoingAttachment, OutgoingText } from './Outbox';
 export { getFilePaths, OUTBOX_DIRECTORY } from './outboxEntry';
 export type { Attachment, OutboxEntry } from './outboxEntry';
