@@ -32,7 +32,7 @@ test('an invitation carries the chosen role, expiry and groups', async ({
   expect((await ines.http.get('/groups')).data.groups).toMatchObject([{ name: 'Cousins' }]);
 });
 
-test('Copy and Share hand over a message with the link', async ({ admin, openApp }) => {
+test('Copy and Share output a message with the link', async ({ admin, openApp }) => {
   const { invitationUrl } = await admin.createInvitation('Jonas', 'jonas@example.com');
   const page = await openApp(admin);
   await openAdminPanel(page, 'Members');

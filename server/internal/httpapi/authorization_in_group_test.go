@@ -31,7 +31,7 @@ func TestOperationsInAGroupAuthorizeEachRole(t *testing.T) {
 
 			var statuses []int
 			for _, caller := range []*apptest.Client{fixture.nonMember, fixture.outsideAdmin, peer, fixture.owner} {
-				statuses = append(statuses, fixture.call(caller, row.method, row.path, row.body).Status)
+				statuses = append(statuses, fixture.sendRequest(caller, row.method, row.path, row.body).Status)
 			}
 
 			assert.Equal(t, []int{row.nonMember, row.outsideAdmin, row.peer, row.insideAdmin}, statuses)

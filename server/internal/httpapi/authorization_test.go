@@ -103,7 +103,7 @@ func TestEveryOperationAuthorizesItsCallers(t *testing.T) {
 			if operation.OperationID == "uploadMedia" {
 				return caller.PostMedia(fixture.groupID, mediatest.NewPDF(1)).Status
 			}
-			return fixture.call(caller, method, row.path, row.body).Status
+			return fixture.sendRequest(caller, method, row.path, row.body).Status
 		}
 
 		assert.Equal(t, row.expected, expectedStatuses{

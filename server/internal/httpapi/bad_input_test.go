@@ -60,7 +60,7 @@ func TestNoEdgeValueCausesAServerError(t *testing.T) {
 		}
 
 		for _, variant := range append(listRequestVariants(t, operation, row), row) {
-			response := fixture.call(caller, method, variant.path, variant.body)
+			response := fixture.sendRequest(caller, method, variant.path, variant.body)
 
 			assert.Less(t, response.Status, http.StatusInternalServerError, "%.200s %.200s", variant.path, variant.body)
 		}

@@ -56,7 +56,7 @@ func newAuthorizationFixture(t *testing.T) *authorizationFixture {
 	}
 }
 
-func (f *authorizationFixture) call(caller *apptest.Client, method, path, body string) *apptest.Response {
+func (f *authorizationFixture) sendRequest(caller *apptest.Client, method, path, body string) *apptest.Response {
 	body = strings.ReplaceAll(f.values.Replace(body), "{unique}", uuid.NewString())
 	request := caller.NewRequest(method, f.values.Replace(path), strings.NewReader(body))
 	request.Header.Set("Content-Type", "application/json")

@@ -129,7 +129,7 @@ func TestNoRequestBuiltFromTheContractCausesAServerError(t *testing.T) {
 				require.NoError(t, err)
 			}
 
-			response := fixture.call(caller, method, path, string(body))
+			response := fixture.sendRequest(caller, method, path, string(body))
 
 			require.Less(t, response.Status, http.StatusInternalServerError, "%.300s %.300s", path, body)
 		}

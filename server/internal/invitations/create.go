@@ -33,7 +33,7 @@ func (s *Service) Create(ctx context.Context, actorID *uuid.UUID, request api.Ne
 		if err != nil {
 			return err
 		}
-		invitation, err = s.issue(ctx, queries, actorID, user, request.ExpiresInDays, api.AuditActionInvitationCreated)
+		invitation, err = s.issueCode(ctx, queries, actorID, user, request.ExpiresInDays, api.AuditActionInvitationCreated)
 		if err != nil {
 			return err
 		}

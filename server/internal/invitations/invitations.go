@@ -66,7 +66,7 @@ func (s *Service) Reissue(
 	err := s.changeUnredeemed(ctx, caller, invitationID, func(queries *store.Queries, row store.GetInvitationRow) error {
 		err := contact.RequireReachable(row.User.Contact, s.CanSendSMS)
 		if err == nil {
-			invitation, err = s.issue(ctx, queries, &caller.UserID, row.User, expiresInDays, api.AuditActionInvitationReissued)
+			invitation, err = s.issueCode(ctx, queries, &caller.UserID, row.User, expiresInDays, api.AuditActionInvitationReissued)
 		}
 		return err
 	})
@@ -94,8 +94,8 @@ func (s *Service) changeUnredeemed(
 	return err
 }
 
-// issue creates the only pending invitation of user.
-func (s *Service) issue(
+// issueCode creates the only pending invitation of user.
+func (s *Service) issueCode(
 	ctx context.Context, queries *store.Queries, actorID *uuid.UUID, user store.User,
 	expiresInDays int, action api.AuditAction,
 ) (api.Invitation, error) {

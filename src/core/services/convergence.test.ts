@@ -133,7 +133,7 @@ async function expectCacheToMatchServer(run: Simulation) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('converges on the server state and sends each message once, in order', async () => {
+test('converges on the server state and sends each message once, in order', async () => {
   const property = fc.asyncProperty(scenarios, async ({ historyLength, steps }) => {
     const run = new Simulation();
     const { app } = run;

@@ -13,7 +13,7 @@ async function openSettings() {
 }
 
 describe('a tap', () => {
-  it('opens its group from a cold start', async () => {
+  test('opens its group from a cold start', async () => {
     await app.signIn();
     app.kill();
     app.platform.notifications.tapNotification('family');
@@ -23,7 +23,7 @@ describe('a tap', () => {
     expect(screen.getByRole('button', { name: 'family, group info' })).toBeOnTheScreen();
   });
 
-  it('stays on Chats when its group is gone', async () => {
+  test('stays on Chats when its group was removed', async () => {
     await app.signIn();
     await renderApp(app);
 
@@ -34,7 +34,7 @@ describe('a tap', () => {
 });
 
 describe('Settings', () => {
-  it('leads to the system settings when the permission is denied', async () => {
+  test('leads to the system settings when the permission is denied', async () => {
     app.platform.notifications.permission = 'denied';
     await openSettings();
 
@@ -43,7 +43,7 @@ describe('Settings', () => {
     expect(app.platform.links.systemSettingsOpenCount).toBe(1);
   });
 
-  it('leads to the battery settings when they restrict the app', async () => {
+  test('leads to the battery settings when they restrict the app', async () => {
     app.platform.backgroundDelivery.hasBatteryRestriction = true;
     await openSettings();
 
@@ -52,7 +52,7 @@ describe('Settings', () => {
     expect(app.platform.backgroundDelivery.batterySettingsOpenCount).toBe(1);
   });
 
-  it('asks for the permission before the user has a group', async () => {
+  test('asks for the permission before the user has a group', async () => {
     app.server.leaveGroup('family');
     await openSettings();
 
@@ -61,7 +61,7 @@ describe('Settings', () => {
     expect(screen.getByText('Notifications are on')).toBeOnTheScreen();
   });
 
-  it('states the limit of a phone without background delivery', async () => {
+  test('states the limit of a phone without background delivery', async () => {
     app.platform.backgroundDelivery = null;
 
     await openSettings();

@@ -10,7 +10,7 @@ function getRejection(config = {}) {
   return app.services.api.get('/me', config).catch(error => error);
 }
 
-it('exposes the details of a refusal', async () => {
+test('exposes the details of a refusal', async () => {
   app.server.interceptRequest = () => ({
     status: 429,
     data: { code: 'sign_in_locked', attemptsRemaining: 0 },
@@ -26,7 +26,7 @@ it('exposes the details of a refusal', async () => {
   });
 });
 
-it('rejects an aborted request as cancelled', async () => {
+test('rejects an aborted request as cancelled', async () => {
   const controller = new AbortController();
   app.transport.holdPackets('GET /me');
   const rejection = getRejection({ signal: controller.signal });
@@ -36,7 +36,7 @@ it('rejects an aborted request as cancelled', async () => {
   expect(await rejection).toMatchObject({ kind: 'cancelled' });
 });
 
-it.each([
+test.each([
   [createErrorResponse(403, 'posting_forbidden'), "You can't post here"],
   [{ status: 502, data: '<html>Bad Gateway</html>' }, 'Server unreachable'],
   [{ status: 400, data: { code: 'unknown_code' } }, 'Something went wrong. Please try again.'],
@@ -46,7 +46,7 @@ it.each([
   expect(getErrorText(await getRejection())).toBe(text);
 });
 
-it('describes a failure without a network as offline', async () => {
+test('describes a failure without a network as offline', async () => {
   await app.setOnline(false);
 
   expect(getErrorText(await getRejection())).toBe(

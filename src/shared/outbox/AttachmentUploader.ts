@@ -37,7 +37,7 @@ interface UploaderDependencies {
 /** Uploads attachments one at a time, in queue order. */
 export class AttachmentUploader {
   readonly progressStore = createStore<UploadProgress>(() => ({ clientId: null, fraction: 0 }));
-  /** When an upload last got further than any earlier attempt of it. */
+  /** When an upload last exceeded the progress of all its earlier attempts. */
   lastProgressMs = 0;
 
   /** Measures the stall timeout during an attempt, and the backoff between attempts. */

@@ -23,7 +23,7 @@ function countSendFrames() {
 }
 
 describe('text', () => {
-  it('shows a message exactly once while it changes from pending to sent', async () => {
+  test('shows a message exactly once while it changes from pending to sent', async () => {
     await app.openConversation();
     enqueueText('hello');
     const bubbleCounts = new Set();
@@ -37,7 +37,7 @@ describe('text', () => {
     expect([...bubbleCounts]).toEqual([1]);
   });
 
-  it('stores one message when the ack is lost and the server restarts', async () => {
+  test('stores one message when the ack is lost and the server restarts', async () => {
     app.transport.interceptPacket = ({ label }) => ['message.ack', 'message.new'].includes(label);
     enqueueText('hello');
     await advanceClock();
@@ -50,7 +50,7 @@ describe('text', () => {
     expect(app.getOutboxEntries()).toEqual([]);
   });
 
-  it('keeps the order of offline messages when the first attempt fails', async () => {
+  test('keeps the order of offline messages when the first attempt fails', async () => {
     await app.setOnline(false);
     ['flour', 'eggs', 'milk'].forEach(enqueueText);
     app.transport.holdPackets('message.send');
@@ -62,7 +62,7 @@ describe('text', () => {
     expect(getServerTexts()).toEqual(['flour', 'eggs', 'milk']);
   });
 
-  it('keeps the queue order across a relaunch when the clock moves back', async () => {
+  test('keeps the queue order across a relaunch when the clock moves back', async () => {
     await app.setOnline(false);
     enqueueText('first');
     jest.setSystemTime(new Date('2027-03-07T12:00:00Z'));
@@ -74,7 +74,7 @@ describe('text', () => {
     expect(getServerTexts()).toEqual(['first', 'second']);
   });
 
-  it('shows a reply last when the clock is two days slow', async () => {
+  test('shows a reply last when the clock is two days slow', async () => {
     app.server.postMessage('family', 'question');
     await app.openConversation();
     jest.setSystemTime(new Date('2027-03-07T12:00:00Z'));
@@ -85,7 +85,7 @@ describe('text', () => {
     expect(app.getDisplayedTexts()).toEqual(['question', 'answer']);
   });
 
-  it('repeats an unanswered send after 2, 4, 8, 16, 32, 60 and 60 seconds', async () => {
+  test('repeats an unanswered send after 2, 4, 8, 16, 32, 60 and 60 seconds', async () => {
     const startMs = Date.now();
     const sendTimesSec = [];
     app.transport.interceptPacket = ({ label }) =>
@@ -97,7 +97,7 @@ describe('text', () => {
     expect(sendTimesSec).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
   });
 
-  it('marks a message failed after exactly 10 minutes', async () => {
+  test('marks a message failed after exactly 10 minutes', async () => {
     await app.setOnline(false);
     enqueueText('hello');
 
@@ -107,7 +107,7 @@ describe('text', () => {
     expect(getStates()).toEqual(['failed']);
   });
 
-  it('sends a failed message only when the user retries', async () => {
+  test('sends a failed message only when the user retries', async () => {
     await app.setOnline(false);
     const clientId = enqueueText('hello');
     await advanceClock(10 * MINUTE_MS);
@@ -120,7 +120,7 @@ describe('text', () => {
     expect(getServerTexts()).toEqual(['hello']);
   });
 
-  it('keeps the text and error code of a rejected message', async () => {
+  test('keeps the text and error code of a rejected message', async () => {
     app.server.joinGroup('family', { postingAllowed: false });
 
     enqueueText('hello');
@@ -132,7 +132,7 @@ describe('text', () => {
     expect(countSendFrames()).toBe(1);
   });
 
-  it.each([
+  test.each([
     { status: 429, code: 'rate_limited', retryAfterSeconds: 30, delayMs: 30_000 },
     { status: 503, code: 'service_unavailable', retryAfterSeconds: undefined, delayMs: 2_000 },
   ] as const)('retries $delayMs ms after a $status', async ({ delayMs, ...rejection }) => {
@@ -148,7 +148,7 @@ describe('text', () => {
     expect(getServerTexts()).toEqual(['hello']);
   });
 
-  it('never sends a discarded message', async () => {
+  test('never sends a discarded message', async () => {
     await app.setOnline(false);
     app.services.outbox.discardEntry(enqueueText('hello'));
     await app.relaunch();
@@ -173,7 +173,7 @@ describe('attachments', () => {
     });
   }
 
-  it('uploads the parts in order, then sends the media id', async () => {
+  test('uploads the parts in order, then sends the media id', async () => {
     app.platform.fileTransfer.respondToUpload = () => UPLOADED;
 
     enqueueVideo();
@@ -187,7 +187,7 @@ describe('attachments', () => {
     ]);
   });
 
-  it('offers the files to listeners before deleting them', async () => {
+  test('offers the files to listeners before deleting them', async () => {
     app.platform.fileTransfer.respondToUpload = () => UPLOADED;
     const uris = [];
     app.services.events.attachmentSent.subscribe(async ({ attachment }) =>
@@ -201,7 +201,7 @@ describe('attachments', () => {
     expect(app.platform.files.files.size).toBe(0);
   });
 
-  it('sends later text during an upload', async () => {
+  test('sends later text during an upload', async () => {
     enqueueVideo();
 
     enqueueText('later');
@@ -210,7 +210,7 @@ describe('attachments', () => {
     expect(getServerTexts()).toEqual(['later']);
   });
 
-  it('keeps a progressing upload, and the one waiting behind it, pending past 10 minutes', async () => {
+  test('keeps a progressing upload, and the one waiting behind it, pending past 10 minutes', async () => {
     enqueueVideo('first');
     enqueueVideo('second');
 
@@ -224,7 +224,7 @@ describe('attachments', () => {
     expect(app.services.outbox.progressStore.getState().fraction).toBe(0.75);
   });
 
-  it('fails an upload that makes no progress', async () => {
+  test('fails an upload that makes no progress', async () => {
     enqueueVideo();
 
     await advanceClock(13 * MINUTE_MS);
@@ -232,7 +232,7 @@ describe('attachments', () => {
     expect(getStates()).toEqual(['failed']);
   });
 
-  it('aborts a discarded upload and deletes its files', async () => {
+  test('aborts a discarded upload and deletes its files', async () => {
     const clientId = enqueueVideo();
     await advanceClock();
 
@@ -243,7 +243,7 @@ describe('attachments', () => {
     expect(app.platform.files.files.size).toBe(0);
   });
 
-  it('sends one message when the app is relaunched an hour after a kill during the upload', async () => {
+  test('sends one message when the app is relaunched an hour after a kill during the upload', async () => {
     enqueueVideo();
     await advanceClock();
     app.kill();
@@ -255,7 +255,7 @@ describe('attachments', () => {
     expect(getServerTexts()).toEqual(['video']);
   });
 
-  it('does not upload again when the app is killed after the upload', async () => {
+  test('does not upload again when the app is killed after the upload', async () => {
     app.platform.fileTransfer.respondToUpload = () => UPLOADED;
     app.transport.holdPackets('message.send');
     enqueueVideo();
@@ -268,7 +268,7 @@ describe('attachments', () => {
     expect(app.platform.fileTransfer.uploads).toHaveLength(1);
   });
 
-  it('retries after a 502 with an HTML body', async () => {
+  test('retries after a 502 with an HTML body', async () => {
     const responses = [{ status: 502, body: '<html>Bad Gateway</html>' }, UPLOADED];
     app.platform.fileTransfer.respondToUpload = () => responses.shift();
 
@@ -278,7 +278,7 @@ describe('attachments', () => {
     expect(getServerTexts()).toEqual(['video']);
   });
 
-  it.each([
+  test.each([
     { status: 422, body: '{"code":"media_too_long"}', errorCode: 'media_too_long' },
     { status: 413, body: '<html>Too large</html>', errorCode: 'media_too_large' },
   ])('rejects a $status as $errorCode', async ({ status, body, errorCode }) => {
@@ -290,7 +290,7 @@ describe('attachments', () => {
     expect(app.getOutboxEntries()).toMatchObject([{ state: 'rejected', errorCode }]);
   });
 
-  it('deletes outbox files without an entry at launch', async () => {
+  test('deletes outbox files without an entry at launch', async () => {
     app.platform.files.addFile('outbox/orphan.jpg');
     enqueueVideo();
 

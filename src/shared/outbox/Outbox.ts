@@ -127,7 +127,7 @@ export class Outbox {
     }
   }
 
-  /** Brings timeouts, sends and uploads in line with the entries and the connection. */
+  /** Updates timeouts, sends and uploads from the entries and the connection. */
   reconcile(): void {
     const pending = this.storage.entries.filter(({ state }) => state === 'pending');
     const overdue = pending.filter(entry => this.getDeadlineMs(entry) <= Date.now());
@@ -143,7 +143,7 @@ export class Outbox {
 
   private getDeadlineMs(entry: OutboxEntry): number {
     if (!needsUpload(entry)) return entry.pendingSinceMs + PENDING_TIMEOUT_MS;
-    // A transfer has its own stall timeout, and the uploads behind it are waiting their turn.
+    // A transfer has its own stall timeout, and the later uploads are queued.
     if (this.uploader.isTransferring && this.dependencies.connection.isOnline) return Infinity;
     return Math.max(entry.pendingSinceMs, this.uploader.lastProgressMs) + PENDING_TIMEOUT_MS;
   }
@@ -169,11 +169,11 @@ export class Outbox {
 
   private async completeEntry(entry: OutboxEntry, message: Message): Promise<void> {
     const { attachment } = entry;
-    // Listeners learn of the files before the message's bubble renders.
-    const handover =
+    // Listeners receive the files before the message's bubble renders.
+    const listenersFinished =
       attachment && this.dependencies.events.attachmentSent.emit({ message, attachment });
     this.storage.removeEntry(entry.clientId);
-    await handover;
+    await listenersFinished;
     await this.deleteFiles(getFilePaths(entry));
   }
 

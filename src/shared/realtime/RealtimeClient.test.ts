@@ -6,13 +6,13 @@ setUpHarness(harness => (app = harness));
 beforeEach(() => app.signIn());
 
 describe('socket', () => {
-  it('authenticates in its first frame', () => {
+  test('authenticates in its first frame', () => {
     expect(app.transport.sentFrames).toEqual([
       { type: 'session.authenticate', data: { token: 'token-1' } },
     ]);
   });
 
-  it('reconnects after 2, 4, 8, 16, 32, 60 and 60 seconds', async () => {
+  test('reconnects after 2, 4, 8, 16, 32, 60 and 60 seconds', async () => {
     const startMs = Date.now();
 
     app.transport.setReachable(false);
@@ -22,7 +22,7 @@ describe('socket', () => {
     expect(attemptTimesSec).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
   });
 
-  it('reconnects at once when the app returns to the foreground', async () => {
+  test('reconnects at once when the app returns to the foreground', async () => {
     app.platform.lifecycle.setForeground(false);
     app.transport.closeSocket();
 
@@ -32,13 +32,13 @@ describe('socket', () => {
     expect(app.services.realtime.isReady).toBe(true);
   });
 
-  it('keeps one socket while heartbeats are answered', async () => {
+  test('keeps one socket while heartbeats are answered', async () => {
     await advanceClock(300_000);
 
     expect(app.transport.connectTimesMs).toHaveLength(1);
   });
 
-  it('replaces a socket that does not answer the heartbeat', async () => {
+  test('replaces a socket that does not answer the heartbeat', async () => {
     app.transport.holdPackets('pong');
 
     await advanceClock(37_000);
@@ -56,7 +56,7 @@ describe('connection problem', () => {
     return problems;
   }
 
-  it('stays null during a brief reconnect', async () => {
+  test('stays null during a brief reconnect', async () => {
     const problems = recordProblems();
 
     app.transport.closeSocket();
@@ -65,7 +65,7 @@ describe('connection problem', () => {
     expect(problems).toEqual([]);
   });
 
-  it('is null on a return to the app after the socket was lost in the background', async () => {
+  test('is null on a return to the app after the socket was lost in the background', async () => {
     app.platform.lifecycle.setForeground(false);
     app.transport.setReachable(false);
     await advanceClock(60_000);
@@ -75,7 +75,7 @@ describe('connection problem', () => {
     expect(app.services.connection.store.getState().problem).toBeNull();
   });
 
-  it('is offline until the network returns', async () => {
+  test('is offline until the network returns', async () => {
     const problems = recordProblems();
 
     await app.setOnline(false);
@@ -85,7 +85,7 @@ describe('connection problem', () => {
     expect(problems).toEqual(['offline', null]);
   });
 
-  it('is unreachable until the server returns', async () => {
+  test('is unreachable until the server returns', async () => {
     const problems = recordProblems();
 
     app.transport.setReachable(false);
@@ -96,7 +96,7 @@ describe('connection problem', () => {
     expect(problems).toEqual(['unreachable', null]);
   });
 
-  it('is unreachable while the socket is open but requests answer 503', async () => {
+  test('is unreachable while the socket is open but requests answer 503', async () => {
     app.server.interceptRequest = () => createErrorResponse(503, 'service_unavailable');
 
     void app.services.sync.refreshGroups();
@@ -109,7 +109,7 @@ describe('connection problem', () => {
 describe('typing', () => {
   const typist = { groupId: 'family', userId: OTHER_USER_ID, displayName: 'Omar' };
 
-  it('lists a typist for 6 seconds', async () => {
+  test('lists a typist for 6 seconds', async () => {
     app.transport.sendToApp({ type: 'typing.started', data: typist });
 
     await advanceClock(5_999);
@@ -118,7 +118,7 @@ describe('typing', () => {
     expect(app.services.typing.store.getState().typists).toEqual([]);
   });
 
-  it('removes a typist whose message arrives', async () => {
+  test('removes a typist whose message arrives', async () => {
     app.transport.sendToApp({ type: 'typing.started', data: typist });
 
     app.server.postMessage('family', 'hello');
@@ -127,7 +127,7 @@ describe('typing', () => {
     expect(app.services.typing.store.getState().typists).toEqual([]);
   });
 
-  it('sends one frame per 3 seconds of typing', async () => {
+  test('sends one frame per 3 seconds of typing', async () => {
     for (let keystrokeCount = 0; keystrokeCount < 50; keystrokeCount++) {
       app.services.typing.notifyTyping('family');
       await advanceClock(100);

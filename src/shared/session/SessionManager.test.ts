@@ -14,7 +14,7 @@ function listSignOutAuthorizations() {
     .map(({ authorization }) => authorization);
 }
 
-it('asks for location consent until it is answered, across a relaunch', async () => {
+test('asks for location consent until it is answered, across a relaunch', async () => {
   await app.services.session.startSession(app.server.createSession());
 
   await app.relaunch();
@@ -22,7 +22,7 @@ it('asks for location consent until it is answered, across a relaunch', async ()
   expect(getSessionState().status).toBe('needsLocationConsent');
 });
 
-it('restores the session while offline', async () => {
+test('restores the session while offline', async () => {
   await app.signIn();
   await app.setOnline(false);
 
@@ -31,7 +31,7 @@ it('restores the session while offline', async () => {
   expect(getSessionState()).toMatchObject({ status: 'signedIn', user: { displayName: 'Ana' } });
 });
 
-it('erases a token that outlived a reinstall', async () => {
+test('erases a token that outlived a reinstall', async () => {
   app.platform.tokenStore.token = 'old-token';
 
   await app.launch();
@@ -40,7 +40,7 @@ it('erases a token that outlived a reinstall', async () => {
   expect(app.platform.tokenStore.token).toBeNull();
 });
 
-it('remembers the server address without its trailing slash', async () => {
+test('remembers the server address without its trailing slash', async () => {
   (await app.launch()).session.setServerUrl('https://home.test/');
 
   await app.relaunch();
@@ -48,7 +48,7 @@ it('remembers the server address without its trailing slash', async () => {
   expect(getSessionState().serverUrl).toBe('https://home.test');
 });
 
-it('keeps the server address during a session', async () => {
+test('keeps the server address during a session', async () => {
   await app.signIn();
 
   app.services.session.setServerUrl('https://other.test');
@@ -56,7 +56,7 @@ it('keeps the server address during a session', async () => {
   expect(getSessionState().serverUrl).toBe('https://porch.test');
 });
 
-it('follows a change of the own role', async () => {
+test('follows a change of the own role', async () => {
   await app.signIn();
 
   app.server.user = { ...app.server.user, role: 'admin' };
@@ -66,7 +66,7 @@ it('follows a change of the own role', async () => {
   expect(getSessionState().user.role).toBe('admin');
 });
 
-it.each([
+test.each([
   ['close code 4401', () => app.transport.closeSocket(4401)],
   ['device.revoked', () => app.transport.sendToApp({ type: 'device.revoked' })],
   [
@@ -95,7 +95,7 @@ it.each([
   expect(app.services.queryClient.getQueryData(['devices'])).toBeUndefined();
 });
 
-it('stays signed in after a 500 response and close code 1013', async () => {
+test('stays signed in after a 500 response and close code 1013', async () => {
   await app.signIn();
   app.server.interceptRequest = () => createErrorResponse(500, 'internal_error');
 
@@ -105,7 +105,7 @@ it('stays signed in after a 500 response and close code 1013', async () => {
   expect(getSessionState().status).toBe('signedIn');
 });
 
-it('stores nothing from a response that arrives after sign-out', async () => {
+test('stores nothing from a response that arrives after sign-out', async () => {
   app.server.postMessage('family', 'hello');
   const responses = app.transport.holdPackets('GET /groups/family/messages');
   await app.signIn();
@@ -117,7 +117,7 @@ it('stores nothing from a response that arrives after sign-out', async () => {
   expect([...app.platform.cache.entries.keys()]).toEqual([]);
 });
 
-it('ends the server session of an offline sign-out after a relaunch', async () => {
+test('ends the server session of an offline sign-out after a relaunch', async () => {
   await app.signIn();
   await app.setOnline(false);
   await app.services.session.signOut();
@@ -130,7 +130,7 @@ it('ends the server session of an offline sign-out after a relaunch', async () =
   expect(app.getCacheContents()).toBe('');
 });
 
-it('keeps a new session when the sign-out of the previous one answers 401', async () => {
+test('keeps a new session when the sign-out of the previous one answers 401', async () => {
   await app.signIn();
   await app.setOnline(false);
   await app.services.session.signOut();
@@ -144,7 +144,7 @@ it('keeps a new session when the sign-out of the previous one answers 401', asyn
   expect(app.platform.tokenStore.token).toBe('token-2');
 });
 
-it.each([
+test.each([
   ['admin.changed', 'admin'],
   ['devices.changed', 'devices'],
 ] as const)('on %s invalidates only the %s queries', async (type, root) => {

@@ -15,13 +15,13 @@ function getDisplayedRange() {
   return { first: texts[0], last: texts.at(-1), count: texts.length };
 }
 
-it('is ready and empty in a group without messages', async () => {
+test('is ready and empty in a group without messages', async () => {
   const conversation = await openWithHistory(0);
 
   expect(conversation.store.getState()).toMatchObject({ status: 'ready', hasOlder: false });
 });
 
-it('opens offline on the newest cached page only', async () => {
+test('opens offline on the newest cached page only', async () => {
   await app.signIn();
   app.server.postNumberedMessages('family', 200);
   await advanceClock();
@@ -33,7 +33,7 @@ it('opens offline on the newest cached page only', async () => {
   expect(getDisplayedRange()).toEqual({ first: '151', last: '200', count: 50 });
 });
 
-it('recovers from a failed first page on reconnect', async () => {
+test('recovers from a failed first page on reconnect', async () => {
   const responses = app.transport.holdPackets('GET /groups/family/messages');
   const conversation = await openWithHistory(3);
   responses.forEach(response => response.fail());
@@ -46,7 +46,7 @@ it('recovers from a failed first page on reconnect', async () => {
   expect(app.getDisplayedTexts()).toEqual(['1', '2', '3']);
 });
 
-it('loads older pages until the first message', async () => {
+test('loads older pages until the first message', async () => {
   const conversation = await openWithHistory(120);
 
   await conversation.loadOlder();
@@ -56,7 +56,7 @@ it('loads older pages until the first message', async () => {
   expect(conversation.store.getState().hasOlder).toBe(false);
 });
 
-it('keeps its messages and reports the error when an older page fails', async () => {
+test('keeps its messages and reports the error when an older page fails', async () => {
   const conversation = await openWithHistory(120);
   await app.setOnline(false);
 
@@ -65,7 +65,7 @@ it('keeps its messages and reports the error when an older page fails', async ()
   expect(conversation.store.getState()).toMatchObject({ status: 'ready', hasPageError: true });
 });
 
-it('applies a deletion that overtook a history page', async () => {
+test('applies a deletion that overtook a history page', async () => {
   const conversation = await openWithHistory(60);
   const responses = app.transport.holdPackets('GET /groups/family/messages');
   void conversation.loadOlder();
@@ -79,7 +79,7 @@ it('applies a deletion that overtook a history page', async () => {
   expect(app.getDisplayedTexts().slice(0, 2)).toEqual([null, '2']);
 });
 
-it('replaces no message object when a new message arrives', async () => {
+test('replaces no message object when a new message arrives', async () => {
   const conversation = await openWithHistory(50);
   const previousMessages = conversation.store.getState().messages;
 
@@ -91,7 +91,7 @@ it('replaces no message object when a new message arrives', async () => {
   expect(newObjects.map(({ text }) => text)).toEqual(['new']);
 });
 
-it('shows the new name of a renamed sender', async () => {
+test('shows the new name of a renamed sender', async () => {
   const conversation = await openWithHistory(1);
   app.services.sync.members.watchGroup('family');
   await advanceClock();
@@ -104,7 +104,7 @@ it('shows the new name of a renamed sender', async () => {
 });
 
 describe('loadAround', () => {
-  it('extends the window to a nearby message', async () => {
+  test('extends the window to a nearby message', async () => {
     const conversation = await openWithHistory(300);
 
     await conversation.loadAround(180);
@@ -112,7 +112,7 @@ describe('loadAround', () => {
     expect(getDisplayedRange()).toEqual({ first: '151', last: '300', count: 150 });
   });
 
-  it('detaches the window around a distant message', async () => {
+  test('detaches the window around a distant message', async () => {
     const conversation = await openWithHistory(1000);
 
     await conversation.loadAround(100);
@@ -121,7 +121,7 @@ describe('loadAround', () => {
     expect(conversation.store.getState().hasNewer).toBe(true);
   });
 
-  it('resolves to false and keeps the window when the message is not cached offline', async () => {
+  test('resolves to false and keeps the window when the message is not cached offline', async () => {
     const conversation = await openWithHistory(1000);
     await app.setOnline(false);
 
@@ -131,7 +131,7 @@ describe('loadAround', () => {
     expect(getDisplayedRange()).toEqual({ first: '951', last: '1000', count: 50 });
   });
 
-  it('reaches its target when the group list refreshes while the chat is opening', async () => {
+  test('reaches its target when the group list refreshes while the chat is opening', async () => {
     app.server.postNumberedMessages('family', 1000);
     await app.signIn();
     const conversation = app.services.sync.getConversation('family');
@@ -146,7 +146,7 @@ describe('loadAround', () => {
     expect(await isLoaded).toBe(true);
   });
 
-  it('applies edits to a detached window, but appends no new message', async () => {
+  test('applies edits to a detached window, but appends no new message', async () => {
     const conversation = await openWithHistory(1000);
     await conversation.loadAround(100);
 
@@ -157,7 +157,7 @@ describe('loadAround', () => {
     expect(getDisplayedRange()).toEqual({ first: '75', last: 'edited', count: 50 });
   });
 
-  it('follows new messages again after loading every newer page', async () => {
+  test('follows new messages again after loading every newer page', async () => {
     const conversation = await openWithHistory(400);
     await conversation.loadAround(100);
     while (conversation.store.getState().hasNewer) await conversation.loadNewer();
@@ -168,7 +168,7 @@ describe('loadAround', () => {
     expect(getDisplayedRange()).toEqual({ first: '75', last: 'new', count: 327 });
   });
 
-  it('returns to the newest page', async () => {
+  test('returns to the newest page', async () => {
     const conversation = await openWithHistory(1000);
     await conversation.loadAround(100);
 

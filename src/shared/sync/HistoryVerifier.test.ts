@@ -16,7 +16,7 @@ function rollBackAndPost(texts: string[]) {
   texts.forEach(text => app.server.postMessage('family', text, { id: text, clientId: text }));
 }
 
-it.each([
+test.each([
   ['below', ['a'], ['1', 'a']],
   ['equal to', ['a', 'b'], ['1', 'a', 'b']],
   ['above', ['a', 'b', 'c'], ['1', 'a', 'b', 'c']],
@@ -31,7 +31,7 @@ it.each([
   },
 );
 
-it('sends a queued message to a rolled-back server', async () => {
+test('sends a queued message to a rolled-back server', async () => {
   app.services.outbox.enqueueText({ groupId: 'family', text: 'queued' });
   rollBackAndPost(['a', 'b']);
 
@@ -41,7 +41,7 @@ it('sends a queued message to a rolled-back server', async () => {
   expect(app.getDisplayedTexts()).toEqual(['1', 'a', 'b', 'queued']);
 });
 
-it('repeats a verification that failed', async () => {
+test('repeats a verification that failed', async () => {
   rollBackAndPost(['a', 'b']);
   const responses = app.transport.holdPackets('GET /groups/family/messages');
   await app.setOnline(true);
@@ -53,7 +53,7 @@ it('repeats a verification that failed', async () => {
   expect(app.getDisplayedTexts()).toEqual(['1', 'a', 'b']);
 });
 
-it('keeps the displayed messages when the history has only grown', async () => {
+test('keeps the displayed messages when the history has only grown', async () => {
   const conversation = app.services.sync.getConversation('family');
   const [first] = conversation.store.getState().messages;
   app.server.postMessage('family', '4');

@@ -7,7 +7,7 @@ let app: ServicesHarness;
 setUpHarness(harness => (app = harness));
 
 describe('messages', () => {
-  it('shows 120 missed messages and one that arrives during the sync, once each', async () => {
+  test('shows 120 missed messages and one that arrives during the sync, once each', async () => {
     await app.signIn();
     await app.openConversation();
     await app.setOnline(false);
@@ -25,7 +25,7 @@ describe('messages', () => {
     );
   });
 
-  it('reads the message behind a revision gap', async () => {
+  test('reads the message behind a revision gap', async () => {
     await app.signIn();
     await app.openConversation();
     app.transport.holdPackets('message.new');
@@ -38,7 +38,7 @@ describe('messages', () => {
     expect(app.getDisplayedTexts()).toEqual(['dropped', 'delivered']);
   });
 
-  it('shows no incoming message ahead of a revision gap', async () => {
+  test('shows no incoming message ahead of a revision gap', async () => {
     await app.signIn();
     await app.openConversation();
     app.transport.holdPackets('message.new');
@@ -51,7 +51,7 @@ describe('messages', () => {
     expect(app.getDisplayedTexts()).toEqual([]);
   });
 
-  it('makes no request for consecutive frames', async () => {
+  test('makes no request for consecutive frames', async () => {
     await app.signIn();
     app.transport.requests.length = 0;
 
@@ -61,7 +61,7 @@ describe('messages', () => {
     expect(app.transport.requests).toEqual([]);
   });
 
-  it('ignores an older revision of a message', async () => {
+  test('ignores an older revision of a message', async () => {
     const original = app.server.postMessage('family', 'at six');
     app.server.editMessage(original.id, 'at seven');
     await app.signIn();
@@ -73,7 +73,7 @@ describe('messages', () => {
     expect(app.getDisplayedTexts()).toEqual(['at seven']);
   });
 
-  it('erases an old message that was deleted while the device was offline', async () => {
+  test('erases an old message that was deleted while the device was offline', async () => {
     const old = app.server.postMessage('family', 'a month old');
     app.server.postNumberedMessages('family', 10);
     await app.signIn();
@@ -87,7 +87,7 @@ describe('messages', () => {
     expect(app.getCacheContents()).not.toContain('a month old');
   });
 
-  it('erases a deleted message outside the cached range from replies, drafts and the outbox', async () => {
+  test('erases a deleted message outside the cached range from replies, drafts and the outbox', async () => {
     const quoted = app.server.postMessage('family', 'the secret');
     app.server.postNumberedMessages('family', 60);
     app.server.postMessage('family', 'reply', { replyToId: quoted.id });
@@ -106,7 +106,7 @@ describe('messages', () => {
     expect(app.getCacheContents()).not.toContain('the secret');
   });
 
-  it('erases a deleted message from the quote in the preview without a request', async () => {
+  test('erases a deleted message from the quote in the preview without a request', async () => {
     const quoted = app.server.postMessage('family', 'the secret');
     app.server.postMessage('family', 'reply', { replyToId: quoted.id });
     await app.signIn();
@@ -118,7 +118,7 @@ describe('messages', () => {
     expect(app.getCacheContents()).not.toContain('the secret');
   });
 
-  it('reports a deleted message to the clean-up listeners', async () => {
+  test('reports a deleted message to the clean-up listeners', async () => {
     const message = app.server.postMessage('family', 'photo');
     await app.signIn();
     const erasedIds = [];
@@ -130,7 +130,7 @@ describe('messages', () => {
     expect(erasedIds).toEqual(['family-message-1']);
   });
 
-  it('shows and sends messages while the disk is full', async () => {
+  test('shows and sends messages while the disk is full', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     await app.signIn();
     await app.openConversation();
@@ -144,7 +144,7 @@ describe('messages', () => {
     warn.mockRestore();
   });
 
-  it('caches 5,000 missed messages, and displays the first 500 in one batch per page', async () => {
+  test('caches 5,000 missed messages, and displays the first 500 in one batch per page', async () => {
     await app.signIn();
     const conversation = await app.openConversation();
     await app.setOnline(false);
@@ -164,7 +164,7 @@ describe('messages', () => {
 });
 
 describe('group list', () => {
-  it('opens from the cache while offline', async () => {
+  test('opens from the cache while offline', async () => {
     app.server.postMessage('family', 'hello');
     await app.signIn();
     await app.setOnline(false);
@@ -175,7 +175,7 @@ describe('group list', () => {
     expect(app.getGroup()).toMatchObject({ unreadCount: 1, lastMessage: { text: 'hello' } });
   });
 
-  it('reports an error when the first load fails', async () => {
+  test('reports an error when the first load fails', async () => {
     app.transport.setReachable(false);
 
     await app.signIn();
@@ -183,7 +183,7 @@ describe('group list', () => {
     expect(app.services.sync.store.getState().status).toBe('error');
   });
 
-  it('moves the group of a new message to the top', async () => {
+  test('moves the group of a new message to the top', async () => {
     app.server.joinGroup('neighbours');
     await app.signIn();
 
@@ -194,7 +194,7 @@ describe('group list', () => {
     expect(groupIds).toEqual(['neighbours', 'family']);
   });
 
-  it('counts neither own nor deleted messages as unread', async () => {
+  test('counts neither own nor deleted messages as unread', async () => {
     await app.signIn();
 
     const [first] = app.server.postNumberedMessages('family', 3);
@@ -205,7 +205,7 @@ describe('group list', () => {
     expect(app.getGroup().unreadCount).toBe(2);
   });
 
-  it('previews a deleted newest message as deleted after a relaunch', async () => {
+  test('previews a deleted newest message as deleted after a relaunch', async () => {
     const newest = app.server.postMessage('family', 'oops');
     await app.signIn();
     app.server.deleteMessage(newest.id);
@@ -220,7 +220,7 @@ describe('group list', () => {
     });
   });
 
-  it('erases the history, draft and outbox of a group that the user was removed from', async () => {
+  test('erases the history, draft and outbox of a group that the user was removed from', async () => {
     app.server.postMessage('family', 'history');
     await app.signIn();
     await app.setOnline(false);
@@ -234,7 +234,7 @@ describe('group list', () => {
     expect(app.platform.cache.entries.get('groups')).toBe('[]');
   });
 
-  it('erases the draft of a group that the user left and rejoined while offline', async () => {
+  test('erases the draft of a group that the user left and rejoined while offline', async () => {
     await app.signIn();
     app.services.drafts.updateDraft('family', { text: 'draft' });
     await app.setOnline(false);
@@ -246,7 +246,7 @@ describe('group list', () => {
     expect(app.services.drafts.getDraft('family').text).toBe('');
   });
 
-  it('keeps its cache when the server answers 500', async () => {
+  test('keeps its cache when the server answers 500', async () => {
     await app.signIn();
     app.server.interceptRequest = () => createErrorResponse(500, 'internal_error');
 
@@ -257,7 +257,7 @@ describe('group list', () => {
 });
 
 describe('read markers', () => {
-  it('sends only the last of several quick reads', async () => {
+  test('sends only the last of several quick reads', async () => {
     const messages = app.server.postNumberedMessages('family', 3);
     await app.signIn();
 
@@ -268,7 +268,7 @@ describe('read markers', () => {
     expect(patches.map(({ body }) => body)).toEqual([{ lastReadMessageId: 'family-message-3' }]);
   });
 
-  it('sends an offline read after a relaunch', async () => {
+  test('sends an offline read after a relaunch', async () => {
     const message = app.server.postMessage('family', 'hello');
     await app.signIn();
     await app.setOnline(false);
@@ -281,7 +281,7 @@ describe('read markers', () => {
     expect(app.server.getGroup('family').unreadCount).toBe(0);
   });
 
-  it('follows a read on another device', async () => {
+  test('follows a read on another device', async () => {
     const [first] = app.server.postNumberedMessages('family', 3);
     await app.signIn();
 
@@ -293,7 +293,7 @@ describe('read markers', () => {
 });
 
 describe('drafts', () => {
-  it('restores a draft after a relaunch', async () => {
+  test('restores a draft after a relaunch', async () => {
     await app.signIn();
     app.services.drafts.updateDraft('family', { text: 'see you at' });
 

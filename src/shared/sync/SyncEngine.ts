@@ -192,7 +192,7 @@ export class SyncEngine {
     const apiError = error instanceof ApiError ? error : null;
     if (error && !apiError) logError(error);
     this.dependencies.connection.setFailing(source, apiError?.kind === 'unreachable');
-    // The list confirms the removal, so a stray 404 from a proxy erases nothing.
+    // The list confirms the removal, so a spurious 404 from a proxy erases nothing.
     if (apiError?.status === 404 && apiError.code === 'not_found' && this.replicas.has(source)) {
       void this.refreshGroups();
     }

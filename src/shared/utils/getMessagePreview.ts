@@ -17,7 +17,7 @@ const mediaIcons = { photo: 'image', video: 'videocam', pdf: 'document-text' } a
 export interface MessagePreviewContent {
   text: string;
   icon?: (typeof mediaIcons)[keyof typeof mediaIcons] | 'eye' | 'hourglass';
-  /** True when `text` stands in for content that no longer exists. */
+  /** True when `text` is a placeholder for content that no longer exists. */
   isPlaceholder?: boolean;
 }
 

@@ -93,7 +93,7 @@ func (c *Client) Send(request *http.Request) *Response {
 	body, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
 	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, Duration: time.Since(startTime), t: t}
-	response.validate(request)
+	response.validateAgainstContract(request)
 	return response
 }
 
@@ -128,7 +128,7 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	return gorillamux.NewRouter(contract)
 })
 
-func (r *Response) validate(request *http.Request) {
+func (r *Response) validateAgainstContract(request *http.Request) {
 	r.t.Helper()
 	require.Equal(r.t, "no-store", r.Header.Get("Cache-Control"))
 	if r.Status == http.StatusTooManyRequests {

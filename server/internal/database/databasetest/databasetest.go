@@ -172,7 +172,7 @@ func createDisposableDatabase(t testing.TB, template string) string {
 
 // deleteRows empties all tables in one statement, so that foreign keys are checked only at its end.
 func deleteRows(name string) error {
-	return execute(name, `DO $$ BEGIN EXECUTE (
+	return executeInDatabase(name, `DO $$ BEGIN EXECUTE (
 		SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM public.%1$I)', tablename), ', ') || ' SELECT'
 		FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration')
 	); END $$`)
@@ -197,9 +197,9 @@ func buildURL(name string) (string, error) {
 	return serverURL.String(), nil
 }
 
-func executeOnServer(statement string) error { return execute("postgres", statement) }
+func executeOnServer(statement string) error { return executeInDatabase("postgres", statement) }
 
-func execute(name, statement string) error {
+func executeInDatabase(name, statement string) error {
 	ctx := context.Background()
 	databaseURL, err := buildURL(name)
 	if err != nil {

@@ -20,7 +20,7 @@ import {
 } from '../services/adminService';
 
 /** The `admin.changed` frame invalidates every key under `all`. */
-export const adminKeys = {
+export const adminQueryKeys = {
   all: ['admin'],
   users: ['admin', 'users'],
   invitations: ['admin', 'invitations'],
@@ -35,14 +35,14 @@ export function useUsers(): UseQueryResult<User[]> {
   const { api } = useServices();
   const currentUserId = useSession(state => state.user?.id);
   return useQuery({
-    queryKey: adminKeys.users,
+    queryKey: adminQueryKeys.users,
     queryFn: async () => sortPeople(await listUsers(api), user => user.id === currentUserId),
   });
 }
 
 export function useInvitations(): UseQueryResult<Invitation[]> {
   const { api } = useServices();
-  return useQuery({ queryKey: adminKeys.invitations, queryFn: () => listInvitations(api) });
+  return useQuery({ queryKey: adminQueryKeys.invitations, queryFn: () => listInvitations(api) });
 }
 
 /** Groups and their members are ordered by name, with the current user first. */
@@ -50,7 +50,7 @@ export function useAdminGroups(): UseQueryResult<AdminGroup[]> {
   const { api } = useServices();
   const currentUserId = useSession(state => state.user?.id);
   return useQuery({
-    queryKey: adminKeys.groups,
+    queryKey: adminQueryKeys.groups,
     queryFn: async () =>
       (await listGroups(api))
         .map(group => ({
@@ -66,7 +66,7 @@ export function useDevices(): UseQueryResult<Device[]> {
   const { api } = useServices();
   const isAdministrator = useIsAdministrator();
   return useQuery({
-    queryKey: adminKeys.devices,
+    queryKey: adminQueryKeys.devices,
     queryFn: () => listDevices(api),
     enabled: isAdministrator,
   });
@@ -79,7 +79,7 @@ export function useHasUnusualDevices(): boolean {
 export function useAuditLog(): UseInfiniteQueryResult<InfiniteData<AuditPage>> {
   const { api } = useServices();
   return useInfiniteQuery({
-    queryKey: adminKeys.audit,
+    queryKey: adminQueryKeys.audit,
     queryFn: ({ pageParam }) => listAuditEntries(api, pageParam),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: page => (page.hasMore ? page.entries.at(-1)?.id : undefined),

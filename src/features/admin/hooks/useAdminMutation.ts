@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 import type { ApiClient } from '@shared/api';
 import { useServices } from '@shared/services';
 
-import { adminKeys } from './adminQueries';
+import { adminQueryKeys } from './adminQueries';
 
 /** Stays pending until the admin queries hold the result, so that the next screen can read it. */
 export function useAdminMutation<Result, Variables = void>(
@@ -12,7 +12,7 @@ export function useAdminMutation<Result, Variables = void>(
   const { api } = useServices();
   const queryClient = useQueryClient();
   const refetchQueries = (): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: adminKeys.all, refetchType: 'all' });
+    queryClient.invalidateQueries({ queryKey: adminQueryKeys.all, refetchType: 'all' });
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(api, variables),
     onSuccess: refetchQueries,

@@ -7,7 +7,7 @@ import { useServices } from '@shared/services';
 
 import { putGroupMember, updateGroup } from '../services/adminService';
 import { applyGroupChange, type GroupChange } from '../services/groupChanges';
-import { adminKeys } from './adminQueries';
+import { adminQueryKeys } from './adminQueries';
 
 interface GroupChanges {
   /** The saved group with every pending change applied. */
@@ -24,7 +24,7 @@ export function useGroupChanges(savedGroup: AdminGroup): GroupChanges {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const groupId = savedGroup.id;
-  const mutationKey = adminKeys.groupChanges(groupId);
+  const mutationKey = adminQueryKeys.groupChanges(groupId);
 
   const { mutate } = useMutation({
     mutationKey,
@@ -34,10 +34,10 @@ export function useGroupChanges(savedGroup: AdminGroup): GroupChanges {
         ? updateGroup(api, groupId, change.rules)
         : putGroupMember(api, groupId, change.userId, change.permissions),
     onSuccess: (_, change) => {
-      queryClient.setQueryData<AdminGroup[]>(adminKeys.groups, groups =>
+      queryClient.setQueryData<AdminGroup[]>(adminQueryKeys.groups, groups =>
         groups?.map(group => (group.id === groupId ? applyGroupChange(group, change) : group)),
       );
-      void queryClient.invalidateQueries({ queryKey: adminKeys.groups });
+      void queryClient.invalidateQueries({ queryKey: adminQueryKeys.groups });
     },
     onError: error => showErrorToast(t('group.changeFailed', { reason: getErrorText(error) })),
   });

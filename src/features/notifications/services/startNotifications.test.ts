@@ -25,13 +25,13 @@ describe('with the socket gateway, in the background', () => {
     app.platform.lifecycle.setForeground(false);
   });
 
-  it('shows "New activity" for a message from another member', async () => {
+  test('shows "New activity" for a message from another member', async () => {
     app.server.postMessage('family', 'the secret');
 
     expect(await getTray()).toEqual([FAMILY_NOTIFICATION]);
   });
 
-  it('shows it for a message missed during a reconnect', async () => {
+  test('shows it for a message missed during a reconnect', async () => {
     app.transport.closeSocket();
     app.server.postMessage('family', 'missed');
 
@@ -40,7 +40,7 @@ describe('with the socket gateway, in the background', () => {
     expect(await getTray()).toEqual([FAMILY_NOTIFICATION]);
   });
 
-  it.each([
+  test.each([
     ['an own message', () => app.server.postMessage('family', 'mine', { senderId: OWN_USER_ID })],
     ['a reaction', () => app.server.setReaction('family-message-1', '👍')],
     ['an edit', () => app.server.editMessage('family-message-1', 'edited')],
@@ -53,7 +53,7 @@ describe('with the socket gateway, in the background', () => {
     expect(await getTray()).toEqual([]);
   });
 
-  it('shows nothing for a muted group', async () => {
+  test('shows nothing for a muted group', async () => {
     await app.services.sync.updateMembership('family', { mute: 'always' });
 
     app.server.postMessage('family', 'hello');
@@ -61,7 +61,7 @@ describe('with the socket gateway, in the background', () => {
     expect(await getTray()).toEqual([]);
   });
 
-  it('shows nothing after a return to the foreground', async () => {
+  test('shows nothing after a return to the foreground', async () => {
     app.platform.lifecycle.setForeground(true);
 
     app.server.postMessage('family', 'hello');
@@ -69,7 +69,7 @@ describe('with the socket gateway, in the background', () => {
     expect(await getTray()).toEqual([]);
   });
 
-  it('cancels the notification when the group is read on another device', async () => {
+  test('cancels the notification when the group is read on another device', async () => {
     const message = app.server.postMessage('family', 'hello');
     await advanceClock();
 
@@ -80,13 +80,13 @@ describe('with the socket gateway, in the background', () => {
 });
 
 describe('with another gateway', () => {
-  it('registers the device', async () => {
+  test('registers the device', async () => {
     await app.signIn();
 
     expect(app.platform.pushGateway.registeredDeviceIds).toEqual(['device-1']);
   });
 
-  it('ignores a wake while signed out', async () => {
+  test('ignores a wake while signed out', async () => {
     await app.launch();
     app.platform.lifecycle.setForeground(false);
 
@@ -97,7 +97,7 @@ describe('with another gateway', () => {
 });
 
 describe('permission', () => {
-  it('is requested when the first group appears', async () => {
+  test('is requested when the first group appears', async () => {
     app.server.leaveGroup('family');
     await app.signIn();
     expect(app.platform.notifications.permission).toBe('undetermined');
@@ -108,7 +108,7 @@ describe('permission', () => {
     expect(app.platform.notifications.permission).toBe('granted');
   });
 
-  it('is not requested again after a dismissed prompt', async () => {
+  test('is not requested again after a dismissed prompt', async () => {
     await app.signIn();
     app.platform.notifications.permission = 'undetermined';
 
@@ -119,7 +119,7 @@ describe('permission', () => {
 });
 
 describe('background delivery', () => {
-  it('runs from sign-in until sign-out', async () => {
+  test('runs from sign-in until sign-out', async () => {
     await app.signIn();
     expect(app.platform.backgroundDelivery.notice?.channelName).toBe('Background connection');
 
@@ -128,7 +128,7 @@ describe('background delivery', () => {
     expect(app.platform.backgroundDelivery.notice).toBeNull();
   });
 
-  it('starts only once a denied permission is granted in the system settings', async () => {
+  test('starts only once a denied permission is granted in the system settings', async () => {
     const { backgroundDelivery, lifecycle, notifications } = app.platform;
     notifications.permission = 'denied';
     await app.signIn();

@@ -21,7 +21,7 @@ async function showActivity({ platform, session, sync }: Services, wake: Wake): 
   });
 }
 
-/** Returns the groups that had unread messages and now have none, or are gone. */
+/** Returns the groups that had unread messages and now have none, or were removed. */
 function listClearedGroupIds(state: GroupsState, previousState: GroupsState): string[] {
   return previousState.groups
     .filter(({ unreadCount }) => unreadCount > 0)
