@@ -60,7 +60,7 @@ export function createServices(
   const typing = new TypingTracker(realtime);
   const sync = new SyncEngine({ api, cache, realtime, connection, events });
   const drafts = new DraftStore(cache);
-  const outbox = new Outbox({ platform, session, realtime, connection, events });
+  const outbox = new Outbox({ platform, session, realtime, connection });
   let userRefresh: RetryingTask | null = null;
 
   async function startSessionWork(): Promise<void> {

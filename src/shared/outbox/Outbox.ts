@@ -4,7 +4,6 @@ import type { Platform } from '@platform';
 import type { Message, Quote } from '@shared/api';
 import { logError, Timer } from '@shared/async';
 import type { ConnectionStatus, RealtimeClient } from '@shared/realtime';
-import type { AppEvents } from '@shared/services';
 import type { SessionManager } from '@shared/session';
 import { applyChangedQuotes, getChangedQuotes } from '@shared/sync';
 
@@ -40,7 +39,6 @@ interface OutboxDependencies {
   session: SessionManager;
   realtime: RealtimeClient;
   connection: ConnectionStatus;
-  events: AppEvents;
 }
 
 /** The durable queue of the user's unsent messages. */
@@ -117,8 +115,7 @@ export class Outbox {
     if (this.storage.entries.length === 0) return;
     const userId = this.dependencies.session.store.getState().user?.id;
     for (const message of messages) {
-      const entry = message.senderId === userId && this.storage.findEntry(message.clientId);
-      if (entry) this.completeEntry(entry, message).catch(logError);
+      if (message.senderId === userId) this.discardEntry(message.clientId);
     }
     const changedQuotes = getChangedQuotes(messages);
     for (const entry of this.storage.entries) {
@@ -165,16 +162,6 @@ export class Outbox {
       pendingSinceMs: Date.now(),
     });
     return clientId;
-  }
-
-  private async completeEntry(entry: OutboxEntry, message: Message): Promise<void> {
-    const { attachment } = entry;
-    // Listeners receive the files before the message's bubble renders.
-    const listenersFinished =
-      attachment && this.dependencies.events.attachmentSent.emit({ message, attachment });
-    this.storage.removeEntry(entry.clientId);
-    await listenersFinished;
-    await this.deleteFiles(getFilePaths(entry));
   }
 
   /** Deletes the files left by an app kill just before an enqueue or just after a send. */

@@ -1,6 +1,5 @@
 import type { Message } from '@shared/api';
 import { Emitter } from '@shared/async';
-import type { Attachment } from '@shared/outbox';
 
 /** Events through which a feature maintains its own data. Listeners may return a promise. */
 export class AppEvents {
@@ -10,6 +9,4 @@ export class AppEvents {
   readonly groupRemoved = new Emitter<string>();
   /** Carries a deleted message or one whose media is purged, possibly more than once. */
   readonly messageErased = new Emitter<Message>();
-  /** Awaited before the outbox deletes the attachment's files. */
-  readonly attachmentSent = new Emitter<{ message: Message; attachment: Attachment }>();
 }
