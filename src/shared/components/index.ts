@@ -19,6 +19,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconHalo';
 export * from './IconTile';
+export * from './KeyboardAvoidingContainer';
 export * from './ListRow';
 export * from './Logo';
 export * from './MessagePreview';

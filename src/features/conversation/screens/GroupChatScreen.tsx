@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ConnectionBanner, Screen } from '@shared/components';
+import { ConnectionBanner, KeyboardAvoidingContainer, Screen } from '@shared/components';
 import type { ScreenProps } from '@shared/navigation';
 import { useGroup } from '@shared/sync';
 
@@ -19,12 +18,7 @@ export function GroupChatScreen({ route }: ScreenProps<'GroupChat'>): ReactEleme
   if (group && group.name !== lastKnownName) setLastKnownName(group.name);
 
   return (
-    // The keyboard covers the bottom inset, so the offset removes that padding while it is open.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={{ flex: 1 }}
-    >
+    <KeyboardAvoidingContainer>
       <Screen>
         {group ? (
           <>
@@ -37,6 +31,6 @@ export function GroupChatScreen({ route }: ScreenProps<'GroupChat'>): ReactEleme
         )}
         <View style={{ height: bottomInset }} />
       </Screen>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 }

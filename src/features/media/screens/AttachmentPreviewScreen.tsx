@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DiscardChangesGuard, IconButton } from '@shared/components';
+import { DiscardChangesGuard, IconButton, KeyboardAvoidingContainer } from '@shared/components';
 import { type ScreenProps, useCloseScreen } from '@shared/navigation';
 import { useGroup } from '@shared/sync';
 
@@ -19,7 +17,6 @@ export function AttachmentPreviewScreen({ route }: ScreenProps<'AttachmentPrevie
   const { t } = useTranslation('media');
   const { groupId } = route.params;
   const group = useGroup(groupId);
-  const bottomInset = useSafeAreaInsets().bottom;
   const draft = useAttachmentDraft(groupId, route.params.attachments);
   const { attachments } = draft;
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -30,11 +27,7 @@ export function AttachmentPreviewScreen({ route }: ScreenProps<'AttachmentPrevie
   useCloseScreen(isClosing);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={{ flex: 1 }}
-    >
+    <KeyboardAvoidingContainer>
       <DarkScreen>
         <MediaHeader
           title={t('preview.title', { groupName: group?.name ?? '' })}
@@ -61,6 +54,6 @@ export function AttachmentPreviewScreen({ route }: ScreenProps<'AttachmentPrevie
         <CaptionBar draft={draft} />
         <DiscardChangesGuard hasChanges={draft.isCaptionChanged && !isClosing} />
       </DarkScreen>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 }
