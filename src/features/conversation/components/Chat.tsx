@@ -15,10 +15,11 @@ import { useRows } from '../hooks/useRows';
 import { useScrollTarget } from '../hooks/useScrollTarget';
 import { REACTION_EMOJIS } from '../services/reactions';
 import { createChatStore } from '../store/chatStore';
-import { Composer, PostingNotice } from './Composer';
+import { Composer } from './Composer';
 import { ListNotice, MessageListSkeleton } from './ListPlaceholders';
 import { MessageList } from './MessageList';
 import { MessageSheets } from './MessageSheets';
+import { PostingNotice } from './PostingNotice';
 
 interface ChatProps {
   group: Group;

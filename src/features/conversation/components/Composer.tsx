@@ -6,7 +6,6 @@ import { AttachButton } from '@features/media';
 import type { Group } from '@shared/api';
 import {
   DiscardChangesGuard,
-  Icon,
   IconButton,
   Text,
   TextInput,
@@ -19,7 +18,7 @@ import { useComposer } from '../hooks/useComposer';
 import { ComposerBanner } from './ComposerBanner';
 import { getDirectionStyle } from './MessageText';
 
-const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 200;
+const MIN_LENGTH_WITH_COUNTER = MAX_TEXT_LENGTH - 200;
 
 function LengthCounter({ length }: { length: number }): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
@@ -74,7 +73,9 @@ export const Composer = memo(function Composer({ group, inputRef }: ComposerProp
           onCancel={composer.cancelReply}
         />
       )}
-      {composer.textLength >= COUNTER_THRESHOLD && <LengthCounter length={composer.textLength} />}
+      {composer.textLength >= MIN_LENGTH_WITH_COUNTER && (
+        <LengthCounter length={composer.textLength} />
+      )}
       <View className="min-h-11 shrink flex-row items-end gap-2">
         {!editedMessage && <AttachButton group={group} />}
         <View className="flex-1 self-stretch rounded-[22px] bg-fill">
@@ -101,16 +102,3 @@ export const Composer = memo(function Composer({ group, inputRef }: ComposerProp
     </View>
   );
 });
-
-/** Replaces the composer when the group's posting policy excludes the user. */
-export function PostingNotice(): ReactElement {
-  const { t } = useTranslation('conversation');
-  return (
-    <View className="min-h-[60px] flex-row items-center justify-center gap-2 px-5 py-2">
-      <Icon name="lock-closed-outline" size={16} color="textSecondary" />
-      <Text variant="secondaryMedium" color="textSecondary" className="shrink">
-        {t('composer.postingRestricted')}
-      </Text>
-    </View>
-  );
-}
