@@ -185,7 +185,7 @@ describe('a full window of 500 messages', () => {
     return conversation;
   }
 
-  it('drops its newest messages when an older page loads', async () => {
+  test('drops its newest messages when an older page loads', async () => {
     const conversation = await openFullWindow();
 
     await conversation.loadOlder();
@@ -194,7 +194,7 @@ describe('a full window of 500 messages', () => {
     expect(conversation.store.getState().hasNewer).toBe(true);
   });
 
-  it('drops its oldest messages on the way back to the newest', async () => {
+  test('drops its oldest messages on the way back to the newest', async () => {
     const conversation = await openFullWindow();
     await conversation.loadOlder();
 
@@ -203,7 +203,7 @@ describe('a full window of 500 messages', () => {
     expect(getDisplayedRange()).toEqual({ first: '401', last: '700', count: 300 });
   });
 
-  it('leaves no gap when both ends load at once', async () => {
+  test('leaves no gap when both ends load at once', async () => {
     const conversation = await openFullWindow();
     for (let pageCount = 0; pageCount < 2; pageCount++) await conversation.loadOlder();
     for (let pageCount = 0; pageCount < 3; pageCount++) await conversation.loadNewer();
@@ -213,7 +213,7 @@ describe('a full window of 500 messages', () => {
     expect(getDisplayedRange()).toEqual({ first: '301', last: '650', count: 350 });
   });
 
-  it('appends a live message', async () => {
+  test('appends a live message', async () => {
     await openFullWindow();
 
     app.server.postMessage('family', 'new');

@@ -15,7 +15,7 @@ export function useIsExpired(media: Media | undefined): boolean {
   useEffect(() => {
     if (expiryMs === Infinity) return undefined;
     const timeout = setTimeout(checkExpiry, getTimerDelayMs(expiryMs));
-    // Timers stand still while the app is suspended.
+    // Timers do not run while the app is suspended.
     const unsubscribe = lifecycle.subscribe(() => checkExpiry());
     return () => {
       clearTimeout(timeout);

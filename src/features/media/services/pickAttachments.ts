@@ -35,7 +35,7 @@ function openPicker({ mediaPicker }: Platform, { kind, source }: PickRequest): P
   return mediaPicker.pickPdf();
 }
 
-/** Returns the new path. The temporary file is gone afterwards, also after a failure. */
+/** Returns the new path. The temporary file is deleted afterwards, also after a failure. */
 async function moveToOutbox(files: FileStore, uri: string, extension: string): Promise<string> {
   const path = `${OUTBOX_DIRECTORY}/${createUuid()}.${extension}`;
   try {

@@ -33,7 +33,7 @@ interface PlaceholderRowProps {
   isOwn: boolean;
 }
 
-/** Stands in for media that can no longer be opened. */
+/** A placeholder for media that can no longer be opened. */
 export function PlaceholderRow({ icon, text, isOwn }: PlaceholderRowProps): ReactElement {
   const color = isOwn ? 'onBubbleOwnSecondary' : 'textSecondary';
   return (
