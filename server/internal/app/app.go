@@ -4,6 +4,7 @@ package app
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"net/http"
 
@@ -125,8 +126,13 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 // RunPeriodicJobs runs every periodic job once.
 func (a *App) RunPeriodicJobs(ctx context.Context) error { return a.scheduler.RunAll(ctx) }
 
-// RunJobQueue works queued jobs until ctx ends.
-func (a *App) RunJobQueue(ctx context.Context) error { return jobs.RunQueue(ctx, a.queue) }
+// StartJobQueue works queued jobs until ctx ends. stopped closes after the last running job.
+func (a *App) StartJobQueue(ctx context.Context) (stopped <-chan struct{}, err error) {
+	if err := a.queue.Start(ctx); err != nil {
+		return nil, fmt.Errorf("start job queue: %w", err)
+	}
+	return a.queue.Stopped(), nil
+}
 
 // Close ends the work that outlives HTTP requests, such as open sockets.
 func (a *App) Close() { a.hub.Close() }

@@ -46,12 +46,17 @@ func Serve(ctx context.Context, dependencies Dependencies, selectHandler func(*A
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
+	tasks, ctx := errgroup.WithContext(ctx)
+	// The queue is the last part that needs the database to start. From here on, an outage is survived.
+	queueStopped, err := app.StartJobQueue(ctx)
+	if err != nil {
+		return errors.Join(err, listener.Close())
+	}
+	defer func() { <-queueStopped }()
 	dependencies.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 
-	tasks, ctx := errgroup.WithContext(ctx)
 	// A commit whose response was lost in a database crash is stored, but its event was never published.
 	tasks.Go(func() error { return lock.Maintain(ctx, app.hub.DisconnectAll) })
-	tasks.Go(func() error { return app.RunJobQueue(ctx) })
 	tasks.Go(func() error { return app.scheduler.RunSchedules(ctx) })
 	tasks.Go(func() error { return app.serveHTTP(ctx, listener, selectHandler(app), dependencies.Logger) })
 	return tasks.Wait()

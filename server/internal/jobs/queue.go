@@ -1,7 +1,6 @@
 package jobs
 
 import (
-	"context"
 	"fmt"
 	"log/slog"
 	"time"
@@ -20,7 +19,7 @@ const (
 	softStopTimeout = 5 * time.Second
 )
 
-// NewQueue returns a client that inserts jobs, and that RunQueue works with workers.
+// NewQueue returns a client that inserts jobs, and works them with workers once it is started.
 func NewQueue(pool *pgxpool.Pool, logger *slog.Logger, workers *river.Workers) (*river.Client[pgx.Tx], error) {
 	queue, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
 		Logger:          logger,
@@ -33,16 +32,4 @@ func NewQueue(pool *pgxpool.Pool, logger *slog.Logger, workers *river.Workers) (
 		return nil, fmt.Errorf("create job queue: %w", err)
 	}
 	return queue, nil
-}
-
-// RunQueue works jobs until ctx ends, and then waits for the running ones.
-func RunQueue(ctx context.Context, queue *river.Client[pgx.Tx]) error {
-	if err := queue.Start(ctx); err != nil {
-		if ctx.Err() != nil {
-			return nil
-		}
-		return fmt.Errorf("start job queue: %w", err)
-	}
-	<-queue.Stopped()
-	return nil
 }

@@ -90,9 +90,9 @@ func (l *Login) getInvitationCode() *string {
 func (s *Server) DeliverMessages() []inboxtest.Message {
 	s.t.Helper()
 	s.startJobQueue.Do(func() {
-		result := make(chan error, 1)
-		go func() { result <- s.App.RunJobQueue(s.t.Context()) }()
-		s.t.Cleanup(func() { require.NoError(s.t, <-result) })
+		stopped, err := s.App.StartJobQueue(s.t.Context())
+		require.NoError(s.t, err)
+		s.t.Cleanup(func() { <-stopped })
 	})
 	require.NoError(s.t, jobstest.WaitUntilIdle(s.t.Context(), s.Pool))
 	return s.Inbox.ListMessages("")
