@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { ConversationView } from '@shared/sync';
 
@@ -19,6 +20,8 @@ import { DaySeparator, UnreadDivider } from './Separators';
 const PREFETCH_THRESHOLD = 2;
 /** In dp beyond each end of the viewport, where rows are mounted ahead of scrolling. */
 const DRAW_DISTANCE = 250;
+/** For 100 ms after its first layout, FlashList loses its position if rows are prepended. */
+const INITIAL_SCROLL_MS = 150;
 /** Leaves the end of the previous message visible above the opening position. */
 const INITIAL_SCROLL_PARAMS = { viewOffset: -64 };
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
@@ -68,6 +71,8 @@ export function MessageList({
     }),
     [followsNewMessages],
   );
+  const [canPrepend, setCanPrepend] = useState(false);
+  const handleLoad = useDebouncedCallback(() => setCanPrepend(true), INITIAL_SCROLL_MS);
   const canJump = hasNewer || position === 'far' || (position === 'near' && unreadCount > 0);
 
   return (
@@ -85,7 +90,8 @@ export function MessageList({
           target.initialIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS
         }
         maintainVisibleContentPosition={positionConfig}
-        onStartReached={hasOlder ? loadOlder : undefined}
+        onLoad={handleLoad}
+        onStartReached={hasOlder && canPrepend ? loadOlder : undefined}
         onStartReachedThreshold={PREFETCH_THRESHOLD}
         onEndReached={hasNewer ? loadNewer : undefined}
         onEndReachedThreshold={PREFETCH_THRESHOLD}
