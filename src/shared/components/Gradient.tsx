@@ -1,6 +1,7 @@
-import { memo, type ReactElement, useId } from 'react';
-import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { memo, type ReactElement } from 'react';
+import { LinearGradient, Stop } from 'react-native-svg';
+
+import { GradientFill } from './GradientFill';
 
 interface GradientProps {
   from: string;
@@ -9,18 +10,15 @@ interface GradientProps {
 
 /** Fills its parent with a diagonal gradient. The parent clips it with `overflow-hidden`. */
 export const Gradient = memo(function Gradient({ from, to }: GradientProps): ReactElement {
-  const gradientId = useId();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={from} />
-            <Stop offset="1" stopColor={to} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
+    <GradientFill
+      className="inset-0"
+      renderGradient={gradientId => (
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+          <Stop offset="0" stopColor={from} />
+          <Stop offset="1" stopColor={to} />
+        </LinearGradient>
+      )}
+    />
   );
 });

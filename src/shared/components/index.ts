@@ -15,6 +15,7 @@ export * from './ErrorState';
 export * from './ErrorText';
 export * from './FormTextField';
 export * from './Gradient';
+export * from './GradientFill';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconHalo';

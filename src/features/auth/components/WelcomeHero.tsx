@@ -1,28 +1,25 @@
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { RadialGradient, Stop } from 'react-native-svg';
 
-import { Logo, Text } from '@shared/components';
+import { GradientFill, Logo, Text } from '@shared/components';
 import { useIsTallWindow } from '@shared/hooks';
 import { useTheme } from '@shared/theme';
 
 /** A glow from the top edge of its parent. */
 export function WelcomeGlow(): ReactElement {
   const { colors } = useTheme();
-  const gradientId = useId();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-x-0 top-0 h-3/5">
-      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
-        <Defs>
-          <RadialGradient id={gradientId} cx="0.5" cy="0" fx="0.5" fy="0" r="1">
-            <Stop offset="0" stopColor={colors.primaryTint} />
-            <Stop offset="1" stopColor={colors.primaryTint} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
+    <GradientFill
+      className="inset-x-0 top-0 h-3/5"
+      renderGradient={gradientId => (
+        <RadialGradient id={gradientId} cx="0.5" cy="0" fx="0.5" fy="0" r="1">
+          <Stop offset="0" stopColor={colors.primaryTint} />
+          <Stop offset="1" stopColor={colors.primaryTint} stopOpacity={0} />
+        </RadialGradient>
+      )}
+    />
   );
 }
 
