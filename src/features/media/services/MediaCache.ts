@@ -8,6 +8,7 @@ import { type CacheVariant, formatCacheFileName, parseCacheFileName } from './ca
 import { MEGABYTE } from './formatMedia';
 import { getTimerDelayMs, type MediaMessage } from './mediaMessage';
 import { downloadToFile, getStreamRoute, SCRATCH_DIRECTORY } from './mediaRequests';
+import { memoizeByServices } from './memoizeByServices';
 
 const CACHE_DIRECTORY = 'media';
 const MAX_CACHE_BYTES = 200 * MEGABYTE;
@@ -21,7 +22,7 @@ function formatAccess({ status, groups }: GroupsState): string {
 }
 
 /** Thumbnails on disk, and full-size photos of the groups in which the user may download. */
-export class MediaCache {
+class MediaCache {
   private readonly urisByName = new Map<string, string>();
   private readonly loadsByName = new Map<string, Promise<string>>();
   private readonly erasedMessageIds = new Set<string>();
@@ -143,13 +144,7 @@ export class MediaCache {
   }
 }
 
-const caches = new WeakMap<Services, MediaCache>();
-
-export function getMediaCache(services: Services): MediaCache {
-  const cache = caches.get(services) ?? new MediaCache(services);
-  caches.set(services, cache);
-  return cache;
-}
+export const getMediaCache = memoizeByServices(services => new MediaCache(services));
 
 export function startMediaCache(services: Services): Unsubscribe {
   return getMediaCache(services).start();
