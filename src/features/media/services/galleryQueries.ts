@@ -3,6 +3,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { Unsubscribe } from '@platform';
 import type { ApiClient, GallerySection, Message, MessagePage } from '@shared/api';
 import type { Services } from '@shared/services';
+import { applyMessageChanges } from '@shared/utils/applyMessageChanges';
 
 import { hasMedia, isExpired, type MediaMessage } from './mediaMessage';
 
@@ -43,9 +44,18 @@ export function selectGalleryItems(
     .filter(({ kind }) => (kind === 'pdf') === (section === 'documents'));
 }
 
-/** Keeps loaded gallery pages in line with new, deleted and expired messages. */
-export function startGalleryUpdates({ events, queryClient, realtime }: Services): Unsubscribe {
-  function removeMessage({ id, groupId }: Message): void {
+/** Keeps loaded gallery pages in line with new, edited, deleted and expired messages. */
+export function startGalleryUpdates({
+  events,
+  queryClient,
+  realtime,
+  sync,
+}: Services): Unsubscribe {
+  function updateMessages(messages: Message[]): void {
+    const changes = messages.filter(({ kind }) => kind !== 'text');
+    const groupId = changes[0]?.groupId;
+    if (groupId === undefined) return;
+    const changesById = new Map(changes.map(change => [change.id, change]));
     queryClient.setQueriesData<InfiniteData<GalleryPage>>(
       { queryKey: galleryKeys.group(groupId) },
       data =>
@@ -53,14 +63,14 @@ export function startGalleryUpdates({ events, queryClient, realtime }: Services)
           ...data,
           pages: data.pages.map(page => ({
             ...page,
-            messages: page.messages.filter(message => message.id !== id),
+            messages: applyMessageChanges(page.messages, changesById),
           })),
         },
     );
   }
 
   const subscriptions = [
-    events.messageErased.subscribe(removeMessage),
+    sync.messagesReceived.subscribe(updateMessages),
     events.groupRemoved.subscribe(groupId =>
       queryClient.removeQueries({ queryKey: galleryKeys.group(groupId) }),
     ),

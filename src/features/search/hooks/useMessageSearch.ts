@@ -9,8 +9,9 @@ import { useDebounce } from 'use-debounce';
 import type { Group, Message } from '@shared/api';
 import { useServices } from '@shared/services';
 import { useGroups } from '@shared/sync';
+import { applyMessageChanges } from '@shared/utils/applyMessageChanges';
 
-import { applyMessageChanges, searchMessages } from '../services/searchService';
+import { searchMessages } from '../services/searchService';
 
 const DEBOUNCE_MS = 250;
 
@@ -74,7 +75,7 @@ export function useMessageSearch(inputText: string, groupId?: string): MessageSe
     messages &&
     applyMessageChanges(messages, changesById).flatMap(message => {
       const group = groups.find(({ id }) => id === message.groupId);
-      return group ? [{ message, group }] : [];
+      return group && message.deletedAt === null ? [{ message, group }] : [];
     });
   return { matchedText: query.data?.pages[0]?.text ?? '', results, query };
 }
