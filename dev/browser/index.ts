@@ -27,7 +27,6 @@ type ControllableCapability =
   | 'lifecycle'
   | 'links'
   | 'clipboard'
-  | 'haptics'
   | 'shareSheet'
   | 'location'
   | 'notifications'
@@ -39,7 +38,7 @@ export type BrowserPlatform = Omit<Platform, ControllableCapability> &
     mediaPicker: BrowserMediaPicker;
   };
 
-/** Capabilities that a browser lacks (links, haptics, the share sheet) stay fakes that record. */
+/** Capabilities that a browser lacks (links, the share sheet) stay fakes that record. */
 export async function createBrowserPlatform(): Promise<BrowserPlatform> {
   const database = await openTabDatabase();
   const files = new BrowserFileStore(database);

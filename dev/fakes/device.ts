@@ -3,8 +3,6 @@ import type {
   Clipboard,
   CoarseLocation,
   Coordinates,
-  HapticKind,
-  Haptics,
   Links,
   NetworkState,
   ShareSheet,
@@ -79,14 +77,6 @@ export class FakeClipboard implements Clipboard {
   }
 }
 
-export class FakeHaptics implements Haptics {
-  readonly triggeredKinds: HapticKind[] = [];
-
-  triggerFeedback(kind: HapticKind): void {
-    this.triggeredKinds.push(kind);
-  }
-}
-
 export class FakeShareSheet implements ShareSheet {
   readonly sharedTexts: string[] = [];
 
@@ -99,11 +89,9 @@ export class FakeCoarseLocation implements CoarseLocation {
   isGranted = false;
   /** The user's answer to the permission prompt. */
   grantsOnRequest = true;
-  permissionRequestCount = 0;
   coordinates: Coordinates | null = { latitude: 48.8566, longitude: 2.3522 };
 
   async requestPermission(): Promise<boolean> {
-    this.permissionRequestCount += 1;
     this.isGranted = this.grantsOnRequest;
     return this.isGranted;
   }

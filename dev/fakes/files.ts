@@ -13,7 +13,6 @@ export class FakeFileStore implements FileStore {
   /** Sizes in bytes of temporary files, by URI. */
   readonly temporaryFiles = new Map<string, number>();
   readonly exportedFiles: { path: string; fileName: string; mimeType: string }[] = [];
-  exportResult: 'saved' | 'cancelled' = 'saved';
 
   addFile(path: string, sizeBytes = 1000, modifiedAtMs = Date.now()): void {
     this.files.set(path, { sizeBytes, modifiedAtMs });
@@ -50,13 +49,9 @@ export class FakeFileStore implements FileStore {
     this.temporaryFiles.clear();
   }
 
-  async exportFile(
-    path: string,
-    fileName: string,
-    mimeType: string,
-  ): Promise<'saved' | 'cancelled'> {
-    if (this.exportResult === 'saved') this.exportedFiles.push({ path, fileName, mimeType });
-    return this.exportResult;
+  async exportFile(path: string, fileName: string, mimeType: string): Promise<'saved'> {
+    this.exportedFiles.push({ path, fileName, mimeType });
+    return 'saved';
   }
 }
 

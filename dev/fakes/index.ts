@@ -3,7 +3,6 @@ import {
   FakeAppLifecycle,
   FakeClipboard,
   FakeCoarseLocation,
-  FakeHaptics,
   FakeLinks,
   FakeNetworkState,
   FakeShareSheet,
@@ -27,7 +26,6 @@ export interface FakePlatform extends Platform {
   lifecycle: FakeAppLifecycle;
   links: FakeLinks;
   clipboard: FakeClipboard;
-  haptics: FakeHaptics;
   shareSheet: FakeShareSheet;
   location: FakeCoarseLocation;
   /** The gateway that `createPushGateway` returns. */
@@ -60,7 +58,7 @@ export function createFakePlatform(): FakePlatform {
       appVersion: '1.0.0',
     },
     clipboard: new FakeClipboard(),
-    haptics: new FakeHaptics(),
+    haptics: { triggerFeedback: () => undefined },
     shareSheet: new FakeShareSheet(),
     location: new FakeCoarseLocation(),
     pushGateway,

@@ -8,8 +8,6 @@ import type {
   MediaViews,
   PdfViewProps,
   PickResult,
-  PickSource,
-  PickedFile,
   VideoViewProps,
 } from '@platform';
 import type { FakeFileStore } from './files';
@@ -17,24 +15,14 @@ import type { FakeFileStore } from './files';
 export class FakeMediaPicker implements MediaPicker {
   /** What the user does in the next picker. */
   result: PickResult = { status: 'cancelled' };
-  readonly requests: { kind: PickedFile['kind']; source: PickSource }[] = [];
 
   constructor(private readonly store: FakeFileStore) {}
 
-  async pickPhotos(source: PickSource): Promise<PickResult> {
-    return this.pickFiles('photo', source);
-  }
+  pickPhotos = this.pickFiles;
+  pickVideo = this.pickFiles;
+  pickPdf = this.pickFiles;
 
-  async pickVideo(source: PickSource): Promise<PickResult> {
-    return this.pickFiles('video', source);
-  }
-
-  async pickPdf(): Promise<PickResult> {
-    return this.pickFiles('pdf', 'library');
-  }
-
-  private pickFiles(kind: PickedFile['kind'], source: PickSource): PickResult {
-    this.requests.push({ kind, source });
+  private async pickFiles(): Promise<PickResult> {
     if (this.result.status === 'picked') {
       this.result.files.forEach(file => this.store.temporaryFiles.set(file.uri, file.sizeBytes));
     }

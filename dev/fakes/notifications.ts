@@ -31,7 +31,6 @@ export class FakeLocalNotifications implements LocalNotifications {
   grantsOnRequest = true;
   /** The notification tray, oldest first. */
   displayed: ActivityNotification[] = [];
-  readonly trayChanges = new Emitter<void>();
   private readonly taps = new Emitter<string>();
   private launchGroupId: string | null = null;
 
@@ -48,15 +47,15 @@ export class FakeLocalNotifications implements LocalNotifications {
 
   async showNotification(notification: ActivityNotification): Promise<void> {
     if (this.permission === 'denied') return;
-    this.setDisplayed([...this.listOtherGroups(notification.groupId), notification]);
+    this.displayed = [...this.listOtherGroups(notification.groupId), notification];
   }
 
   async cancelNotification(groupId: string): Promise<void> {
-    this.setDisplayed(this.listOtherGroups(groupId));
+    this.displayed = this.listOtherGroups(groupId);
   }
 
   async cancelAllNotifications(): Promise<void> {
-    this.setDisplayed([]);
+    this.displayed = [];
   }
 
   onTap(handler: (groupId: string) => void): Unsubscribe {
@@ -67,18 +66,13 @@ export class FakeLocalNotifications implements LocalNotifications {
 
   /** Before the app subscribes, this is the tap that launches it. */
   tapNotification(groupId: string): void {
-    this.setDisplayed(this.listOtherGroups(groupId));
+    this.displayed = this.listOtherGroups(groupId);
     if (this.taps.listenerCount === 0) this.launchGroupId = groupId;
     this.taps.emit(groupId);
   }
 
   private listOtherGroups(groupId: string): ActivityNotification[] {
     return this.displayed.filter(notification => notification.groupId !== groupId);
-  }
-
-  private setDisplayed(displayed: ActivityNotification[]): void {
-    this.displayed = displayed;
-    this.trayChanges.emit();
   }
 }
 

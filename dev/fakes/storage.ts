@@ -23,15 +23,6 @@ export class FakeTokenStore implements TokenStore {
   }
 }
 
-/** Returns the `entries` within `range`, in ascending key order. */
-export function selectRange(entries: CacheEntry[], range: CacheRange): CacheEntry[] {
-  const { prefix, beforeKey, limit = Infinity } = range;
-  const matches = entries
-    .filter(({ key }) => key.startsWith(prefix) && (beforeKey === undefined || key < beforeKey))
-    .sort((first, second) => (first.key < second.key ? -1 : 1));
-  return matches.slice(Math.max(0, matches.length - limit));
-}
-
 export class FakeEncryptedCache implements EncryptedCache {
   readonly entries = new Map<string, string>();
   /** When set, `writeBatch` rejects with it, as on a full disk. */
@@ -41,9 +32,12 @@ export class FakeEncryptedCache implements EncryptedCache {
     return this.entries.get(key) ?? null;
   }
 
-  async readRange(range: CacheRange): Promise<CacheEntry[]> {
-    const entries = [...this.entries].map(([key, value]) => ({ key, value }));
-    return selectRange(entries, range);
+  async readRange({ prefix, beforeKey, limit = Infinity }: CacheRange): Promise<CacheEntry[]> {
+    const matches = [...this.entries]
+      .map(([key, value]) => ({ key, value }))
+      .filter(({ key }) => key.startsWith(prefix) && (beforeKey === undefined || key < beforeKey))
+      .sort((first, second) => (first.key < second.key ? -1 : 1));
+    return matches.slice(Math.max(0, matches.length - limit));
   }
 
   async writeBatch(operations: CacheOperation[]): Promise<void> {
