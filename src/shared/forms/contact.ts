@@ -5,6 +5,13 @@ import { z } from 'zod';
 import { normalizeInput } from './normalizeInput';
 
 const EMAIL_PATTERN = /^[^\s@,;:<>"]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
+const NAMED_ADDRESS = /^[^<>@]*<([^<>]+)>$/;
+
+/** Removes what comes with a copied contact: a name, a URL scheme or a sentence's punctuation. */
+function unwrapContact(text: string): string {
+  const contact = normalizeInput(text).replace(/[.,;]$/, '');
+  return (NAMED_ADDRESS.exec(contact)?.[1] ?? contact).replace(/^(mailto|tel):/i, '').trim();
+}
 
 export function isEmailContact(contact: string): boolean {
   return contact.includes('@');
@@ -15,7 +22,7 @@ export function isEmailContact(contact: string): boolean {
  * A national number is read in `regionCode`.
  */
 export function parseContact(text: string, regionCode: string): string | null {
-  const contact = normalizeInput(text);
+  const contact = unwrapContact(text);
   if (isEmailContact(contact)) {
     return EMAIL_PATTERN.test(contact) ? contact.toLowerCase() : null;
   }

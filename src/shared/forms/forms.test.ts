@@ -13,17 +13,26 @@ describe('parseContact', () => {
     ['0044 20 7946 0123', 'DE', '+442079460123'],
     ['(202) 555-0143', 'US', '+12025550143'],
     ['\u202a+1 (202) 555\u20110143\u202c', 'FR', '+12025550143'],
+    ['Inês Prado <ines@example.org>', 'US', 'ines@example.org'],
+    ['mailto:ines@example.org', 'US', 'ines@example.org'],
+    ['ines@example.org. ', 'US', 'ines@example.org'],
+    ['tel:+1-202-555-0143', 'FR', '+12025550143'],
     ['ｒｏｓａ＠example.com', 'JP', 'rosa@example.com'],
   ])('reads %j in region %s as %s', (text, regionCode, expected) => {
     expect(parseContact(text, regionCode)).toBe(expected);
   });
 
-  test.each(['', 'rosa', 'rosa@example', 'rosa@example,com', 'a@b.org, c@d.org', '555 01'])(
-    'refuses %j',
-    text => {
-      expect(parseContact(text, 'US')).toBeNull();
-    },
-  );
+  test.each([
+    '',
+    'rosa',
+    'rosa@example',
+    'rosa@example,com',
+    'a@b.org, c@d.org',
+    'A <a@b.org>, C <c@d.org>',
+    '555 01',
+  ])('refuses %j', text => {
+    expect(parseContact(text, 'US')).toBeNull();
+  });
 
   test('refuses a national number when the device has no known region', () => {
     expect(parseContact('020 7946 0123', '')).toBeNull();
@@ -59,6 +68,7 @@ describe('createNameSchema', () => {
 
   test.each([
     ['   ', 'Enter a name.'],
+    ['\u200b', 'Enter a name.'],
     ['abc', 'Use at most 2 characters.'],
   ])('refuses %j', (name, expected) => {
     expect(createNameSchema(2).safeParse(name).error?.issues[0].message).toBe(expected);

@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { countCodePoints } from '@shared/utils/textLength';
+
+import { normalizeInput } from './normalizeInput';
+
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 /** Trims a name and limits it to `maxLength` Unicode code points, as the server counts them. */
@@ -8,6 +12,6 @@ export function createNameSchema(maxLength: number): z.ZodType<string, string> {
   return z
     .string()
     .trim()
-    .min(1, t('validation.nameRequired'))
-    .refine(name => [...name].length <= maxLength, t('validation.nameTooLong', { maxLength }));
+    .refine(name => normalizeInput(name) !== '', t('validation.nameRequired'))
+    .refine(name => countCodePoints(name) <= maxLength, t('validation.nameTooLong', { maxLength }));
 }

@@ -7,6 +7,7 @@ test.each([
   ['365', 365],
   [' 045 ', 45],
   ['４５', 45],
+  ['۴۵', 45],
 ])('reads the retention %j as %d days', (days, expected) => {
   expect(createRetentionSchema().parse({ days })).toEqual({ days: expected });
 });

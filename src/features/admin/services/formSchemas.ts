@@ -6,7 +6,7 @@ import {
   createContactSchema,
   createNameSchema,
   MAX_DISPLAY_NAME_LENGTH,
-  normalizeInput,
+  normalizeNumericInput,
 } from '@shared/forms';
 
 const MAX_GROUP_NAME_LENGTH = 60;
@@ -35,7 +35,7 @@ export function createRetentionSchema(): z.ZodType<{ days: number }, { days: str
   return z.object({
     days: z
       .string()
-      .overwrite(normalizeInput)
+      .overwrite(normalizeNumericInput)
       .regex(/^\d+$/, rangeError)
       .transform(Number)
       .refine(days => days >= 1 && days <= MAX_RETENTION_DAYS, rangeError),

@@ -2,7 +2,8 @@ import { createInvitationCodeSchema } from '@shared/forms';
 
 import { parseServerAddress } from './serverAddress';
 
-const LINK_PATTERN = /porchlight:\/\/join\/?\?([^\s#]*)/i;
+/** The query ends before any punctuation of the sentence around the link. */
+const LINK_PATTERN = /porchlight:\/\/join\/?\?([^\s#]*\w)?/i;
 
 export interface InvitationLink {
   code: string;
@@ -25,9 +26,9 @@ export function parseInvitationLink(
   text: string,
   allowsInsecureServer: boolean,
 ): ParsedInvitationLink | null {
-  const query = LINK_PATTERN.exec(text)?.[1];
-  if (query === undefined) return null;
-  const parameters = parseQuery(query);
+  const match = LINK_PATTERN.exec(text);
+  if (!match) return null;
+  const parameters = parseQuery(match[1] ?? '');
   const code = createInvitationCodeSchema().safeParse(parameters?.get('code')).data;
   const server = parameters?.get('server');
   if (!code || !server) return { problem: 'invalid' };
