@@ -12,7 +12,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// The CommonJS build throws under Jest. Metro loads `src` too.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  // The CommonJS build throws under Jest. Metro loads `src` too.
+  ...jest.requireActual('@gorhom/bottom-sheet/src'),
+  // As in the library's own mock: its scroll view needs a native node handle, which Jest lacks.
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
 
 setUpTests();
