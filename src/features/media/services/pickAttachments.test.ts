@@ -54,12 +54,12 @@ test.each([
   [
     'a PDF one byte over 25 MB',
     { ...PDF, sizeBytes: 25 * MEGABYTE + 1 },
-    '“Plan.pdf” is 25.1 MB. The limit is 25 MB.',
+    '“Plan.pdf” is 25.1\u00a0MB. The limit is 25\u00a0MB.',
   ],
   [
     'a video over 100 MB',
     { ...VIDEO, sizeBytes: 1536 * MEGABYTE },
-    '“Trip.mov” is 1.5 GB. The limit is 100 MB.',
+    '“Trip.mov” is 1.5\u00a0GB. The limit is 100\u00a0MB.',
   ],
   [
     'a video over 5 minutes',
