@@ -6,12 +6,12 @@ export const HOUR_MS = 60 * 60 * 1000;
 
 /** Posts a photo to "family" as the other member, unless `mediaFields` names another kind. */
 export function postMedia(
-  app: ServicesHarness,
+  harness: ServicesHarness,
   mediaFields: Partial<Media> = {},
   fields: Partial<Message> = {},
 ) {
   const media: Media = {
-    id: `media-${app.server.listMessages('family').length + 1}`,
+    id: `media-${harness.server.listMessages('family').length + 1}`,
     groupId: 'family',
     kind: 'photo',
     fileName: 'lake.jpg',
@@ -27,12 +27,15 @@ export function postMedia(
     ...mediaFields,
   };
   const attachment = { kind: media.kind, mediaId: media.id, media };
-  return { ...app.server.postMessage('family', null, { ...attachment, ...fields }), media };
+  return { ...harness.server.postMessage('family', null, { ...attachment, ...fields }), media };
 }
 
-export async function setDownloadAccess(app: ServicesHarness, canDownload: boolean): Promise<void> {
-  const { membership } = app.server.getGroup('family');
-  app.server.joinGroup('family', { membership: { ...membership, canDownload } });
+export async function setDownloadAccess(
+  harness: ServicesHarness,
+  canDownload: boolean,
+): Promise<void> {
+  const { membership } = harness.server.getGroup('family');
+  harness.server.joinGroup('family', { membership: { ...membership, canDownload } });
   await advanceClock();
 }
 
@@ -40,6 +43,6 @@ export function getIsoTimeAfter(durationMs: number): string {
   return new Date(Date.now() + durationMs).toISOString();
 }
 
-export function listStoredPaths(app: ServicesHarness): string[] {
-  return [...app.platform.files.files.keys()];
+export function listStoredPaths(harness: ServicesHarness): string[] {
+  return [...harness.platform.files.files.keys()];
 }

@@ -3,31 +3,31 @@ import { screen } from '@testing-library/react-native';
 import { pressControl, renderApp, settleApp } from '@test-utils/renderApp';
 import { type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
 
 async function openSettings() {
-  await app.signIn();
-  await renderApp(app);
+  await harness.signIn();
+  await renderApp(harness);
   await pressControl('Settings', 'tab');
 }
 
 describe('a tap', () => {
   test('opens its group from a cold start', async () => {
-    await app.signIn();
-    app.kill();
-    app.platform.notifications.tapNotification('family');
+    await harness.signIn();
+    harness.kill();
+    harness.platform.notifications.tapNotification('family');
 
-    await renderApp(app);
+    await renderApp(harness);
 
     expect(screen.getByRole('button', { name: 'family, group info' })).toBeOnTheScreen();
   });
 
   test('stays on Chats when its group was removed', async () => {
-    await app.signIn();
-    await renderApp(app);
+    await harness.signIn();
+    await renderApp(harness);
 
-    await settleApp(() => app.platform.notifications.tapNotification('deleted-group'));
+    await settleApp(() => harness.platform.notifications.tapNotification('deleted-group'));
 
     expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
   });
@@ -35,25 +35,25 @@ describe('a tap', () => {
 
 describe('Settings', () => {
   test('leads to the system settings when the permission is denied', async () => {
-    app.platform.notifications.permission = 'denied';
+    harness.platform.notifications.permission = 'denied';
     await openSettings();
 
     await pressControl(/Notifications are off/);
 
-    expect(app.platform.links.systemSettingsOpenCount).toBe(1);
+    expect(harness.platform.links.systemSettingsOpenCount).toBe(1);
   });
 
   test('leads to the battery settings when they restrict the app', async () => {
-    app.platform.backgroundDelivery.hasBatteryRestriction = true;
+    harness.platform.backgroundDelivery.hasBatteryRestriction = true;
     await openSettings();
 
     await pressControl(/Battery saving may delay them/);
 
-    expect(app.platform.backgroundDelivery.batterySettingsOpenCount).toBe(1);
+    expect(harness.platform.backgroundDelivery.batterySettingsOpenCount).toBe(1);
   });
 
   test('asks for the permission before the user has a group', async () => {
-    app.server.leaveGroup('family');
+    harness.server.leaveGroup('family');
     await openSettings();
 
     await pressControl(/Turn on notifications/);
@@ -62,7 +62,7 @@ describe('Settings', () => {
   });
 
   test('states the limit of a phone without background delivery', async () => {
-    app.platform.backgroundDelivery = null;
+    harness.platform.backgroundDelivery = null;
 
     await openSettings();
 

@@ -85,7 +85,7 @@ describe('location', () => {
     expect(coordinates).toEqual({ latitude: 38.72, longitude: -9.14 });
   });
 
-  test('gives up on a fix after 15 s', async () => {
+  test('returns null when the fix times out after 15 s', async () => {
     Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) => onError());
 
     expect(await createCoarseLocation().getCoordinates()).toBeNull();

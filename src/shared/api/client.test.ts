@@ -3,15 +3,15 @@ import { type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness'
 
 import { getErrorText } from './getErrorText';
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
 
 function getRejection(config = {}) {
-  return app.services.api.get('/me', config).catch(error => error);
+  return harness.services.api.get('/me', config).catch(error => error);
 }
 
 test('exposes the details of a refusal', async () => {
-  app.server.interceptRequest = () => ({
+  harness.server.interceptRequest = () => ({
     status: 429,
     data: { code: 'sign_in_locked', attemptsRemaining: 0 },
     headers: { 'retry-after': '900' },
@@ -28,7 +28,7 @@ test('exposes the details of a refusal', async () => {
 
 test('rejects an aborted request as cancelled', async () => {
   const controller = new AbortController();
-  app.transport.holdPackets('GET /me');
+  harness.transport.holdPackets('GET /me');
   const rejection = getRejection({ signal: controller.signal });
 
   controller.abort();
@@ -41,13 +41,13 @@ test.each([
   [{ status: 502, data: '<html>Bad Gateway</html>' }, 'Server unreachable'],
   [{ status: 400, data: { code: 'unknown_code' } }, 'Something went wrong. Please try again.'],
 ])('describes %j as %j', async (response, text) => {
-  app.server.interceptRequest = () => response;
+  harness.server.interceptRequest = () => response;
 
   expect(getErrorText(await getRejection())).toBe(text);
 });
 
 test('describes a failure without a network as offline', async () => {
-  await app.setOnline(false);
+  await harness.setOnline(false);
 
   expect(getErrorText(await getRejection())).toBe(
     'You’re offline. Check your connection and try again.',

@@ -5,14 +5,14 @@ import { Timer } from '@shared/async';
 
 import type { RealtimeClient } from './RealtimeClient';
 
-const NOTIFY_INTERVAL_MS = 3_000;
+const SIGNAL_INTERVAL_MS = 3_000;
 const TYPIST_EXPIRY_MS = 6_000;
 
 export class TypingTracker {
   readonly store = createStore<{ typists: Typist[] }>(() => ({ typists: [] }));
 
   private readonly expiryTimers = new Map<string, Timer>();
-  private lastNotification = { groupId: '', sentAtMs: 0 };
+  private lastSignal = { groupId: '', sentAtMs: 0 };
 
   constructor(private readonly realtime: RealtimeClient) {
     realtime.subscribe('typing.started', ({ data }) => this.addTypist(data));
@@ -23,16 +23,16 @@ export class TypingTracker {
     realtime.readinessChanged.subscribe(() => this.removeAllTypists());
   }
 
-  /** Tells the group that the user is typing, at most once per `NOTIFY_INTERVAL_MS`. */
-  notifyTyping(groupId: string): void {
-    const elapsedMs = Date.now() - this.lastNotification.sentAtMs;
-    if (groupId === this.lastNotification.groupId && elapsedMs < NOTIFY_INTERVAL_MS) return;
-    this.lastNotification = { groupId, sentAtMs: Date.now() };
+  /** Tells the group that the user is typing, at most once per `SIGNAL_INTERVAL_MS`. */
+  sendTypingSignal(groupId: string): void {
+    const elapsedMs = Date.now() - this.lastSignal.sentAtMs;
+    if (groupId === this.lastSignal.groupId && elapsedMs < SIGNAL_INTERVAL_MS) return;
+    this.lastSignal = { groupId, sentAtMs: Date.now() };
     this.realtime.sendFrame({ type: 'typing.start', data: { groupId } });
   }
 
   private resetThrottle(): void {
-    this.lastNotification.sentAtMs = 0;
+    this.lastSignal.sentAtMs = 0;
   }
 
   private addTypist(typist: Typist): void {

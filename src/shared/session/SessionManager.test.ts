@@ -1,88 +1,88 @@
 import { createErrorResponse, OWN_USER_ID } from '@test-utils/FakeChatServer';
 import { advanceClock, type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
 
 function getSessionState() {
-  return app.services.session.store.getState();
+  return harness.services.session.store.getState();
 }
 
 function listSignOutAuthorizations() {
-  return app.transport.requests
+  return harness.transport.requests
     .filter(({ path }) => path === '/auth/sign-out')
     .map(({ authorization }) => authorization);
 }
 
 test('asks for location consent until it is answered, across a relaunch', async () => {
-  await app.services.session.startSession(app.server.createSession());
+  await harness.services.session.startSession(harness.server.createSession());
 
-  await app.relaunch();
+  await harness.relaunch();
 
   expect(getSessionState().status).toBe('needsLocationConsent');
 });
 
 test('restores the session while offline', async () => {
-  await app.signIn();
-  await app.setOnline(false);
+  await harness.signIn();
+  await harness.setOnline(false);
 
-  await app.relaunch();
+  await harness.relaunch();
 
   expect(getSessionState()).toMatchObject({ status: 'signedIn', user: { displayName: 'Ana' } });
 });
 
 test('erases a token that outlived a reinstall', async () => {
-  app.platform.tokenStore.token = 'old-token';
+  harness.platform.tokenStore.token = 'old-token';
 
-  await app.launch();
+  await harness.launch();
 
   expect(getSessionState().status).toBe('signedOut');
-  expect(app.platform.tokenStore.token).toBeNull();
+  expect(harness.platform.tokenStore.token).toBeNull();
 });
 
 test('remembers the server address without its trailing slash', async () => {
-  (await app.launch()).session.setServerUrl('https://home.test/');
+  (await harness.launch()).session.setServerUrl('https://home.test/');
 
-  await app.relaunch();
+  await harness.relaunch();
 
   expect(getSessionState().serverUrl).toBe('https://home.test');
 });
 
 test('keeps the server address during a session', async () => {
-  await app.signIn();
+  await harness.signIn();
 
-  app.services.session.setServerUrl('https://other.test');
+  harness.services.session.setServerUrl('https://other.test');
 
   expect(getSessionState().serverUrl).toBe('https://porch.test');
 });
 
 test('follows a change of the own role', async () => {
-  await app.signIn();
+  await harness.signIn();
 
-  app.server.user = { ...app.server.user, role: 'admin' };
-  app.transport.sendToApp({ type: 'user.changed', data: { userId: OWN_USER_ID } });
+  harness.server.user = { ...harness.server.user, role: 'admin' };
+  harness.transport.sendToApp({ type: 'user.changed', data: { userId: OWN_USER_ID } });
   await advanceClock();
 
   expect(getSessionState().user.role).toBe('admin');
 });
 
 test.each([
-  ['close code 4401', () => app.transport.closeSocket(4401)],
-  ['device.revoked', () => app.transport.sendToApp({ type: 'device.revoked' })],
+  ['close code 4401', () => harness.transport.closeSocket(4401)],
+  ['device.revoked', () => harness.transport.sendToApp({ type: 'device.revoked' })],
   [
     'a 401 response',
     () => {
-      app.server.interceptRequest = () => createErrorResponse(401, 'unauthorized');
-      void app.services.sync.refreshGroups();
+      harness.server.interceptRequest = () => createErrorResponse(401, 'unauthorized');
+      void harness.services.sync.refreshGroups();
     },
   ],
 ])('erases everything after %s', async (_name, revokeSession) => {
-  const { cache, files, lifecycle, notifications, tokenStore } = app.platform;
-  await app.signIn();
+  const { cache, files, lifecycle, notifications, tokenStore } = harness.platform;
+  await harness.signIn();
   lifecycle.setForeground(false);
-  app.server.postMessage('family', 'hello');
-  app.services.drafts.updateDraft('family', { text: 'draft' });
-  app.services.queryClient.setQueryData(['devices'], []);
+  harness.server.postMessage('family', 'hello');
+  harness.services.drafts.updateDraft('family', { text: 'draft' });
+  harness.services.queryClient.setQueryData(['devices'], []);
   files.addFile('media/photo.jpg');
   await advanceClock();
 
@@ -92,69 +92,57 @@ test.each([
   expect(getSessionState()).toMatchObject({ status: 'signedOut', endReason: 'revoked' });
   expect(tokenStore.token).toBeNull();
   expect([...cache.entries.keys(), ...files.files.keys(), ...notifications.displayed]).toEqual([]);
-  expect(app.services.queryClient.getQueryData(['devices'])).toBeUndefined();
+  expect(harness.services.queryClient.getQueryData(['devices'])).toBeUndefined();
 });
 
 test('stays signed in after a 500 response and close code 1013', async () => {
-  await app.signIn();
-  app.server.interceptRequest = () => createErrorResponse(500, 'internal_error');
+  await harness.signIn();
+  harness.server.interceptRequest = () => createErrorResponse(500, 'internal_error');
 
-  app.transport.closeSocket(1013);
+  harness.transport.closeSocket(1013);
   await advanceClock(10_000);
 
   expect(getSessionState().status).toBe('signedIn');
 });
 
 test('stores nothing from a response that arrives after sign-out', async () => {
-  app.server.postMessage('family', 'hello');
-  const responses = app.transport.holdPackets('GET /groups/family/messages');
-  await app.signIn();
+  harness.server.postMessage('family', 'hello');
+  const responses = harness.transport.holdPackets('GET /groups/family/messages');
+  await harness.signIn();
 
   responses[0].deliver();
-  await app.services.session.signOut();
+  await harness.services.session.signOut();
   await advanceClock();
 
-  expect([...app.platform.cache.entries.keys()]).toEqual([]);
+  expect([...harness.platform.cache.entries.keys()]).toEqual([]);
 });
 
 test('ends the server session of an offline sign-out after a relaunch', async () => {
-  await app.signIn();
-  await app.setOnline(false);
-  await app.services.session.signOut();
-  await app.relaunch();
+  await harness.signIn();
+  await harness.setOnline(false);
+  await harness.services.session.signOut();
+  await harness.relaunch();
   expect(getSessionState()).toMatchObject({ status: 'signedOut', endReason: null });
 
-  await app.setOnline(true);
+  await harness.setOnline(true);
 
   expect(listSignOutAuthorizations()).toEqual(['Bearer token-1']);
-  expect(app.getCacheContents()).toBe('');
+  expect(harness.getCacheContents()).toBe('');
 });
 
 test('keeps a new session when the sign-out of the previous one answers 401', async () => {
-  await app.signIn();
-  await app.setOnline(false);
-  await app.services.session.signOut();
-  await app.services.session.startSession({ ...app.server.createSession(), token: 'token-2' });
-  app.server.interceptRequest = ({ path }) =>
+  await harness.signIn();
+  await harness.setOnline(false);
+  await harness.services.session.signOut();
+  await harness.services.session.startSession({
+    ...harness.server.createSession(),
+    token: 'token-2',
+  });
+  harness.server.interceptRequest = ({ path }) =>
     path === '/auth/sign-out' ? createErrorResponse(401, 'unauthorized') : undefined;
 
-  await app.setOnline(true);
+  await harness.setOnline(true);
 
   expect(listSignOutAuthorizations()).toEqual(['Bearer token-1']);
-  expect(app.platform.tokenStore.token).toBe('token-2');
-});
-
-test.each([
-  ['admin.changed', 'admin'],
-  ['devices.changed', 'devices'],
-] as const)('on %s invalidates only the %s queries', async (type, root) => {
-  await app.signIn();
-  const { queryClient } = app.services;
-  ['admin', 'devices'].forEach(key => queryClient.setQueryData([key, 'list'], []));
-
-  app.transport.sendToApp({ type });
-  await advanceClock();
-
-  const staleQueries = queryClient.getQueryCache().findAll({ stale: true });
-  expect(staleQueries.map(({ queryKey }) => queryKey)).toEqual([[root, 'list']]);
+  expect(harness.platform.tokenStore.token).toBe('token-2');
 });

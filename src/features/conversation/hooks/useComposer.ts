@@ -61,7 +61,7 @@ export function useComposer(groupId: string): ComposerState {
       return;
     }
     drafts.updateDraft(groupId, { text: nextText });
-    if (nextText !== '') typing.notifyTyping(groupId);
+    if (nextText !== '') typing.sendTypingSignal(groupId);
   }
 
   function submitText(): void {
