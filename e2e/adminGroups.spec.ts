@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, type Person, type Schemas, test } from './support';
+import { expect, type Person, type Schemas } from './support';
 import { getButton } from './support/account';
 import {
   confirmSheet,
@@ -9,80 +9,83 @@ import {
   openGroupInfo,
   openGroupSettings,
 } from './support/admin';
-import { getBubble, getComposer, openChat } from './support/chat';
+import { getBubble, getComposer } from './support/chat';
+import { chatTest } from './support/chatFixtures';
+import { listCacheEntries, listNotifications, setForeground } from './support/phone';
+
+const test = chatTest.extend<{ openGroupSettingsPage: () => Promise<Page> }>({
+  /** Opens the app as `admin`, then the Group settings of `group`. */
+  openGroupSettingsPage: async ({ admin, group, openApp }, use) => {
+    await use(async () => {
+      const page = await openApp(admin);
+      await openGroupSettings(page, group.name);
+      return page;
+    });
+  },
+});
 
 async function readOnlyGroup(admin: Person): Promise<Schemas['AdminGroup'] | undefined> {
   return (await admin.http.get('/admin/groups')).data.groups[0];
 }
 
-function readCache(page: Page): Promise<string> {
-  return page.evaluate(async () =>
-    JSON.stringify(await window.platform.cache.readRange({ prefix: '' })),
-  );
+async function readCache(page: Page): Promise<string> {
+  return JSON.stringify(await listCacheEntries(page));
 }
 
-test('acceptance check 4: the "admins" posting policy replaces the composer and refuses a post', async ({
-  admin,
-  createPerson,
-  openApp,
+test('the Admins policy replaces the composer of an open chat', async ({
+  theo,
+  openGroupChat,
+  openGroupSettingsPage,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const group = await admin.createGroup('Family', [rosa]);
-  const rosaPage = await openApp(rosa);
-  await openChat(rosaPage, 'Family');
-  const adminPage = await openApp(admin);
-  await openGroupSettings(adminPage, 'Family');
+  const theoPage = await openGroupChat(theo);
+  const adminPage = await openGroupSettingsPage();
 
   await adminPage.getByRole('radio', { name: 'Admins' }).click();
 
-  await expect(getVisibleText(rosaPage, 'Only selected members can post')).toBeVisible();
-  await expect(getComposer(rosaPage)).toBeHidden();
-  await expect(rosa.sendText(group, 'Hello')).rejects.toThrow('403');
+  await expect(getVisibleText(theoPage, 'Only selected members can post')).toBeVisible();
+  await expect(getComposer(theoPage)).toBeHidden();
 });
 
-test('the Post switch gives a member the composer', async ({ admin, createPerson, openApp }) => {
-  const rosa = await createPerson('Rosa');
-  await admin.createGroup('Family', [rosa], { postingPolicy: 'selected' });
-  const rosaPage = await openApp(rosa);
-  await openChat(rosaPage, 'Family');
-  const adminPage = await openApp(admin);
-  await openGroupSettings(adminPage, 'Family');
+test('the Post switch gives a member the composer', async ({
+  admin,
+  theo,
+  group,
+  openGroupChat,
+  openGroupSettingsPage,
+}) => {
+  await admin.updateGroup(group, { postingPolicy: 'selected' });
+  const theoPage = await openGroupChat(theo);
+  const adminPage = await openGroupSettingsPage();
 
-  await adminPage.getByRole('switch', { name: 'Rosa can post' }).click();
+  await adminPage.getByRole('switch', { name: 'Theo can post' }).click();
 
-  await expect(getComposer(rosaPage)).toBeVisible();
+  await expect(getComposer(theoPage)).toBeVisible();
 });
 
-test('quick successive changes are all saved', async ({ admin, createPerson, openApp }) => {
-  await admin.createGroup('Family', [await createPerson('Rosa')]);
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+test('quick successive changes are all saved', async ({ admin, openGroupSettingsPage }) => {
+  const page = await openGroupSettingsPage();
 
   await page.getByRole('checkbox', { name: 'Videos' }).click();
   await page.getByRole('checkbox', { name: 'PDFs' }).click();
-  await page.getByRole('switch', { name: 'Rosa can download' }).click();
+  await page.getByRole('switch', { name: 'Theo can download' }).click();
 
   await expect
     .poll(() => readOnlyGroup(admin))
     .toMatchObject({
       allowedMedia: ['photo'],
       members: expect.arrayContaining([
-        expect.objectContaining({ displayName: 'Rosa', canDownload: true }),
+        expect.objectContaining({ displayName: 'Theo', canDownload: true }),
       ]),
     });
 });
 
 test('a switch changes before the response, and rolls back with a message on failure', async ({
-  admin,
-  createPerson,
-  openApp,
+  openGroupSettingsPage,
 }) => {
-  await admin.createGroup('Family', [await createPerson('Rosa')]);
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+  const page = await openGroupSettingsPage();
   const failures: (() => Promise<void>)[] = [];
   await page.route('**/members/*', route => void failures.push(() => route.abort()));
-  const downloadSwitch = page.getByRole('switch', { name: 'Rosa can download' });
+  const downloadSwitch = page.getByRole('switch', { name: 'Theo can download' });
 
   await downloadSwitch.click();
   await expect(downloadSwitch).toBeChecked();
@@ -93,10 +96,8 @@ test('a switch changes before the response, and rolls back with a message on fai
   await expect(downloadSwitch).not.toBeChecked();
 });
 
-test('a change made offline fails at once', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+test('a change made offline fails at once', async ({ openGroupSettingsPage }) => {
+  const page = await openGroupSettingsPage();
   await page.context().setOffline(true);
 
   await page.getByRole('radio', { name: 'Admins' }).click();
@@ -105,10 +106,11 @@ test('a change made offline fails at once', async ({ admin, openApp }) => {
   await expect(page.getByRole('radio', { name: 'Everyone' })).toBeChecked();
 });
 
-test('retention takes any number of days, and can be turned off', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+test('retention takes any number of days, and can be turned off', async ({
+  admin,
+  openGroupSettingsPage,
+}) => {
+  const page = await openGroupSettingsPage();
 
   await getButton(page, /^Keep media for/).click();
   await page.getByRole('radio', { name: 'Another number of days' }).click();
@@ -122,22 +124,18 @@ test('retention takes any number of days, and can be turned off', async ({ admin
   expect(await readOnlyGroup(admin)).toMatchObject({ retentionDays: null });
 });
 
-test('a group is renamed', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+test('a group is renamed', async ({ openGroupSettingsPage }) => {
+  const page = await openGroupSettingsPage();
 
-  await getButton(page, 'Family, Rename group').click();
+  await getButton(page, 'Sunday Family, Rename group').click();
   await page.getByRole('textbox', { name: 'Group name' }).fill(' Morenos ');
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, 'Morenos, Rename group')).toBeVisible();
 });
 
-test('a deleted group leaves the list', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+test('a deleted group leaves the list', async ({ admin, openGroupSettingsPage }) => {
+  const page = await openGroupSettingsPage();
 
   await getButton(page, 'Delete group').click();
   await confirmSheet(page, 'Delete group');
@@ -148,12 +146,10 @@ test('a deleted group leaves the list', async ({ admin, openApp }) => {
 
 test('several members are added at once, after the note about history', async ({
   admin,
-  openApp,
+  openGroupSettingsPage,
 }) => {
   await inviteCousins(admin, 3);
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+  const page = await openGroupSettingsPage();
 
   await getButton(page, 'Add members').click();
   await expect(getVisibleText(page, 'can see the group’s earlier messages')).toBeVisible();
@@ -164,10 +160,13 @@ test('several members are added at once, after the note about history', async ({
   await expect(getButton(page, /^Remove Cousin/)).toHaveText([/Cousin 1/, /Cousin 3/]);
 });
 
-test('a group of 250 mounts only the rows near the screen', async ({ admin, openApp }) => {
-  await admin.createGroup('Family', await inviteCousins(admin, 249));
-  const page = await openApp(admin);
-  await openGroupSettings(page, 'Family');
+test('a group of 250 mounts only the rows near the screen', async ({
+  admin,
+  group,
+  openGroupSettingsPage,
+}) => {
+  for (const cousin of await inviteCousins(admin, 248)) await admin.putMember(group, cousin);
+  const page = await openGroupSettingsPage();
 
   await expect(getButton(page, 'Remove Cousin 1')).toBeAttached();
   expect(await page.getByRole('switch').count()).toBeLessThan(40);
@@ -175,65 +174,61 @@ test('a group of 250 mounts only the rows near the screen', async ({ admin, open
 
 test('a removed member loses the open group, its cache and later posts', async ({
   admin,
-  createPerson,
-  openApp,
+  theo,
+  group,
+  openGroupChat,
+  openGroupSettingsPage,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const group = await admin.createGroup('Family', [rosa]);
   await admin.sendText(group, 'The key is under the mat');
-  const rosaPage = await openApp(rosa);
-  await openChat(rosaPage, 'Family');
-  await expect(getBubble(rosaPage, 'The key is under the mat')).toBeVisible();
-  const adminPage = await openApp(admin);
-  await openGroupSettings(adminPage, 'Family');
+  const theoPage = await openGroupChat(theo);
+  await expect(getBubble(theoPage, 'The key is under the mat')).toBeVisible();
+  const adminPage = await openGroupSettingsPage();
 
-  await getButton(adminPage, 'Remove Rosa').click();
+  await getButton(adminPage, 'Remove Theo').click();
   await confirmSheet(adminPage, 'Remove from group');
   await admin.sendText(group, 'The key is in the shed');
 
-  await expect(getComposer(rosaPage)).toBeHidden();
-  await expect(rosaPage.getByText('The key is')).toHaveCount(0);
-  await expect.poll(() => readCache(rosaPage)).not.toContain('The key is');
-  await expect(rosa.sendText(group, 'Hello?')).rejects.toThrow('404');
+  await expect(getComposer(theoPage)).toBeHidden();
+  await expect(theoPage.getByText('The key is')).toHaveCount(0);
+  await expect.poll(() => readCache(theoPage)).not.toContain('The key is');
+  await expect(theo.sendText(group, 'Hello?')).rejects.toThrow('404');
 });
 
 test('a removed member in the background is not notified of later posts', async ({
   admin,
-  createPerson,
+  theo,
+  group,
   openApp,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const group = await admin.createGroup('Family', [rosa]);
-  const otherGroup = await admin.createGroup('Cousins', [rosa]);
-  const page = await openApp(rosa);
-  await expect(getButton(page, /^Family/)).toBeVisible();
-  await page.evaluate(() => window.platform.lifecycle.setForeground(false));
+  const otherGroup = await admin.createGroup('Cousins', [theo]);
+  const page = await openApp(theo);
+  await expect(getButton(page, /^Sunday Family/)).toBeVisible();
+  await setForeground(page, false);
 
-  await admin.http.delete(`/admin/groups/${group.id}/members/${rosa.id}`);
+  await admin.removeMember(group, theo);
   await admin.sendText(group, 'After the removal');
   // Frames arrive in order, so the new name proves that no earlier frame is in transit.
-  await admin.http.patch(`/admin/groups/${otherGroup.id}`, { name: 'Renamed' });
+  await admin.updateGroup(otherGroup, { name: 'Renamed' });
   await expect(getButton(page, /^Renamed/)).toBeVisible();
 
-  expect(await page.evaluate(() => [...window.platform.notifications.displayed])).toEqual([]);
+  expect(await listNotifications(page)).toEqual([]);
 });
 
 test('a member removed while offline loses the group on reconnect', async ({
   server,
   admin,
-  createPerson,
+  theo,
+  group,
   openApp,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const group = await admin.createGroup('Family', [rosa]);
   await admin.sendText(group, 'The key is under the mat');
-  const page = await openApp(rosa);
-  await openGroupInfo(page, 'Family');
+  const page = await openApp(theo);
+  await openGroupInfo(page, group.name);
   await page.context().setOffline(true);
   // The restart closes the socket, which the browser's offline mode may leave open.
   await server.stop();
   await server.start();
-  await admin.http.delete(`/admin/groups/${group.id}/members/${rosa.id}`);
+  await admin.removeMember(group, theo);
 
   await page.context().setOffline(false);
 

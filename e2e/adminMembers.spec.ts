@@ -1,4 +1,4 @@
-import { expect, Person, test } from './support';
+import { expect, Person } from './support';
 import { getButton } from './support/account';
 import {
   confirmSheet,
@@ -9,15 +9,15 @@ import {
   scrollUntilVisible,
   submitNewInvitation,
 } from './support/admin';
+import { chatTest as test } from './support/chatFixtures';
 
 test('an invitation carries the chosen role, expiry and groups', async ({
   server,
   admin,
-  openApp,
+  openAdminPage,
 }) => {
   await admin.createGroup('Cousins');
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+  const page = await openAdminPage('Members');
   await getButton(page, 'Invite').click();
   await page.getByRole('checkbox', { name: 'Cousins' }).click();
   await page.getByRole('radio', { name: 'Admin' }).click();
@@ -32,10 +32,9 @@ test('an invitation carries the chosen role, expiry and groups', async ({
   expect((await ines.http.get('/groups')).data.groups).toMatchObject([{ name: 'Cousins' }]);
 });
 
-test('Copy and Share output a message with the link', async ({ admin, openApp }) => {
+test('Copy and Share output a message with the link', async ({ admin, openAdminPage }) => {
   const { invitationUrl } = await admin.createInvitation('Jonas', 'jonas@example.com');
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+  const page = await openAdminPage('Members');
   await getButton(page, /^Jonas/).click();
   await getButton(page, 'Copy').click();
   await getButton(page, 'Share').click();
@@ -45,9 +44,8 @@ test('Copy and Share output a message with the link', async ({ admin, openApp })
   expect(await page.evaluate(() => window.platform.shareSheet.sharedTexts)).toEqual([copiedText]);
 });
 
-test('a contact in use is refused beside its field', async ({ admin, openApp }) => {
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+test('a contact in use is refused beside its field', async ({ admin, openAdminPage }) => {
+  const page = await openAdminPage('Members');
   await getButton(page, 'Invite').click();
   await submitNewInvitation(page, 'Twin', admin.contact);
 
@@ -55,19 +53,19 @@ test('a contact in use is refused beside its field', async ({ admin, openApp }) 
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Twin');
 });
 
-test('the member list shows the role of an invited administrator', async ({ admin, openApp }) => {
+test('the member list shows the role of an invited administrator', async ({
+  admin,
+  openAdminPage,
+}) => {
   await admin.createInvitation('Inês', 'ines@example.com', { role: 'admin' });
-  const page = await openApp(admin);
-
-  await openAdminPanel(page, 'Members');
+  const page = await openAdminPage('Members');
 
   await expect(getVisibleText(page, /^Admin · Expires in/)).toBeVisible();
 });
 
-test('a revoked invitation is replaced by a new code', async ({ server, admin, openApp }) => {
+test('a revoked invitation is replaced by a new code', async ({ server, admin, openAdminPage }) => {
   const { code, contact } = await admin.createInvitation('Jonas', 'jonas@example.com');
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+  const page = await openAdminPage('Members');
   await getButton(page, /^Jonas/).click();
   await getButton(page, 'Revoke invitation').click();
   await confirmSheet(page, 'Revoke invitation');
@@ -80,21 +78,20 @@ test('a revoked invitation is replaced by a new code', async ({ server, admin, o
   expect((await server.http.post('/invitations/check', newCheck)).status).toBe(204);
 });
 
-test('the Admin tab comes and goes with the role', async ({ admin, createPerson, openApp }) => {
-  const rosa = await openApp(await createPerson('Rosa'));
-  const elena = await openApp(admin);
-  await openAdminPanel(elena, 'Members');
-  await getButton(elena, /^Rosa/).click();
-  await expect(rosa.getByRole('tab')).toHaveCount(2);
+test('the Admin tab comes and goes with the role', async ({ theo, openApp, openAdminPage }) => {
+  const theoPage = await openApp(theo);
+  const adminPage = await openAdminPage('Members');
+  await getButton(adminPage, /^Theo/).click();
+  await expect(theoPage.getByRole('tab')).toHaveCount(2);
 
-  await getButton(elena, 'Make administrator').click();
-  await confirmSheet(elena, 'Make administrator');
-  await openAdminPanel(rosa, 'Members');
-  await getButton(rosa, 'Audit log').click();
+  await getButton(adminPage, 'Make administrator').click();
+  await confirmSheet(adminPage, 'Make administrator');
+  await openAdminPanel(theoPage, 'Members');
+  await getButton(theoPage, 'Audit log').click();
 
-  await getButton(elena, 'Remove as administrator').click();
-  await confirmSheet(elena, 'Remove as administrator');
-  await expect(rosa.getByRole('tab')).toHaveCount(2);
+  await getButton(adminPage, 'Remove as administrator').click();
+  await confirmSheet(adminPage, 'Remove as administrator');
+  await expect(theoPage.getByRole('tab')).toHaveCount(2);
 });
 
 test('of two administrators who demote each other at once, one remains', async ({
@@ -102,12 +99,12 @@ test('of two administrators who demote each other at once, one remains', async (
   createPerson,
   openApp,
 }) => {
-  const rosa = await createPerson('Rosa', { role: 'admin' });
+  const theo = await createPerson('Theo', { role: 'admin' });
   const pages = [];
   const releases: (() => Promise<void>)[] = [];
   for (const [person, other] of [
-    [admin, rosa],
-    [rosa, admin],
+    [admin, theo],
+    [theo, admin],
   ] as const) {
     const page = await openApp(person);
     await page.route('**/admin/users/*', route => void releases.push(() => route.continue()));
@@ -122,13 +119,12 @@ test('of two administrators who demote each other at once, one remains', async (
   await Promise.all(releases.map(release => release()));
 
   for (const page of pages) await expect(page.getByRole('dialog')).toBeHidden();
-  const responses = await Promise.all([admin, rosa].map(person => person.http.get('/me')));
+  const responses = await Promise.all([admin, theo].map(person => person.http.get('/me')));
   expect(responses.map(({ data }) => data.role).sort()).toEqual(['admin', 'member']);
 });
 
-test('the only administrator is told why they cannot step down', async ({ admin, openApp }) => {
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+test('the only administrator is told why they cannot step down', async ({ openAdminPage }) => {
+  const page = await openAdminPage('Members');
   await getButton(page, /^Elena Moreno \(you\)/).click();
 
   await expect(getVisibleText(page, 'You are the only administrator')).toBeVisible();
@@ -137,34 +133,25 @@ test('the only administrator is told why they cannot step down', async ({ admin,
 
 test('a deactivated user is signed out until reactivated', async ({
   server,
-  admin,
-  createPerson,
-  openApp,
+  theo,
+  openAdminPage,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
-  await getButton(page, /^Rosa/).click();
+  const page = await openAdminPage('Members');
+  await getButton(page, /^Theo/).click();
   await getButton(page, 'Deactivate').click();
   await confirmSheet(page, 'Deactivate');
-  await expect(rosa.http.get('/me')).rejects.toThrow('401');
+  await expect(theo.http.get('/me')).rejects.toThrow('401');
 
   await getButton(page, 'Reactivate').click();
   await confirmSheet(page, 'Reactivate');
 
-  expect((await Person.signIn(server, rosa.contact)).session.user.status).toBe('active');
+  expect((await Person.signIn(server, theo.contact)).session.user.status).toBe('active');
 });
 
-test('a user is added to a group from their own screen', async ({
-  admin,
-  createPerson,
-  openApp,
-}) => {
-  await createPerson('Rosa');
+test('a user is added to a group from their own screen', async ({ admin, theo, openAdminPage }) => {
   await admin.createGroup('Cousins');
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
-  await getButton(page, /^Rosa/).click();
+  const page = await openAdminPage('Members');
+  await page.getByRole('button', { name: theo.name }).click();
 
   await getButton(page, 'Add to a group').click();
   await getButton(page, 'Cousins').click();
@@ -174,21 +161,22 @@ test('a user is added to a group from their own screen', async ({
   await expect(getButton(page, /^Cousins.*2 members/)).toBeVisible();
 });
 
-test('a long member list is filtered by name', async ({ admin, createPerson, openApp }) => {
+test('a long member list is filtered by name', async ({ admin, createPerson, openAdminPage }) => {
   await inviteCousins(admin, 20);
   await createPerson('Zoë');
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+  const page = await openAdminPage('Members');
   await page.getByRole('searchbox', { name: 'Find someone' }).fill('ZOE');
 
   await expect(getButton(page, /^Zoë/)).toBeInViewport();
   await expect(getButton(page, /^Cousin/)).toHaveCount(0);
 });
 
-test('the audit log pages back to the operator’s first command', async ({ admin, openApp }) => {
+test('the audit log pages back to the operator’s first command', async ({
+  admin,
+  openAdminPage,
+}) => {
   await inviteCousins(admin, 60);
-  const page = await openApp(admin);
-  await openAdminPanel(page, 'Members');
+  const page = await openAdminPage('Members');
   await getButton(page, 'Audit log').click();
   await expect(getVisibleText(page, 'Elena Moreno invited Cousin 60')).toBeVisible();
 

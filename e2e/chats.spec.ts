@@ -1,20 +1,20 @@
-import { expect, test } from './support';
+import { expect } from './support';
+import { chatTest as test } from './support/chatFixtures';
 
 test('Chats moves the group with the newest message to the top', async ({
   admin,
-  createPerson,
+  theo,
+  group,
   openApp,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const family = await admin.createGroup('Family', [rosa]);
-  await admin.sendText(await admin.createGroup('Cousins', [rosa]), 'Earlier');
-  const page = await openApp(rosa);
+  await admin.sendText(await admin.createGroup('Cousins', [theo]), 'Earlier');
+  const page = await openApp(theo);
   const cousinsRow = page.getByRole('button', { name: /^Cousins/ });
   await expect(cousinsRow).toBeVisible();
   const topOffset = (await cousinsRow.boundingBox())?.y;
 
-  await admin.sendText(family, 'Later');
+  await admin.sendText(group, 'Later');
 
-  const familyRow = page.getByRole('button', { name: /^Family, 1 unread, Elena: Later/ });
+  const familyRow = page.getByRole('button', { name: /^Sunday Family, 1 unread, Elena: Later/ });
   await expect.poll(async () => (await familyRow.boundingBox())?.y).toBe(topOffset);
 });

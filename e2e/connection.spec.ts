@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, type Person } from './support';
 import { getBubble, openChat, sendText } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
+import { listCacheEntries } from './support/phone';
 
 const OFFLINE_BANNER = 'Offline – messages will send when reconnected';
 const UNREACHABLE_BANNER = 'Server unreachable – retrying';
@@ -11,9 +12,8 @@ function getBanner(page: Page, text: string) {
   return page.getByRole('status').filter({ hasText: text });
 }
 
-async function listStoredTexts(person: Person, group: { id: string }): Promise<string[]> {
-  const { data } = await person.http.get(`/groups/${group.id}/messages`);
-  return data.messages.map((message: { text: string }) => message.text);
+async function listStoredTexts(person: Person, group: { id: string }): Promise<(string | null)[]> {
+  return (await person.listMessages(group)).map(({ text }) => text);
 }
 
 test('acceptance check 10: messages written offline are pending, then sent in order', async ({
@@ -108,12 +108,6 @@ test('acceptance check 11: a revoked device returns to Welcome with its cache er
 
   await expect(page.getByText('This phone was signed out')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
-  await expect
-    .poll(() =>
-      page.evaluate(async () => ({
-        token: await window.platform.tokenStore.readToken(),
-        entries: await window.platform.cache.readRange({ prefix: '' }),
-      })),
-    )
-    .toEqual({ token: null, entries: [] });
+  await expect.poll(() => listCacheEntries(page)).toEqual([]);
+  expect(await page.evaluate(() => window.platform.tokenStore.readToken())).toBeNull();
 });

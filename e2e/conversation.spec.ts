@@ -37,7 +37,7 @@ test('acceptance check 4: the posting policy replaces the composer and refuses a
   group,
   openGroupChat,
 }) => {
-  await admin.http.patch(`/admin/groups/${group.id}`, { postingPolicy: 'admins' });
+  await admin.updateGroup(group, { postingPolicy: 'admins' });
 
   const page = await openGroupChat(theo);
 
@@ -55,7 +55,7 @@ test('a rejected message keeps its text and says why', async ({
   const page = await openGroupChat(theo);
   await page.context().setOffline(true);
   await sendText(page, 'Can I bring the dog?');
-  await admin.http.patch(`/admin/groups/${group.id}`, { postingPolicy: 'admins' });
+  await admin.updateGroup(group, { postingPolicy: 'admins' });
 
   await page.context().setOffline(false);
 
@@ -201,7 +201,7 @@ test('a removed member returns to Chats with a line saying why', async ({
 }) => {
   const page = await openGroupChat(theo);
 
-  await admin.http.delete(`/admin/groups/${group.id}/members/${theo.id}`);
+  await admin.removeMember(group, theo);
 
   await expect(page.getByText('You’re no longer in Sunday Family.')).toBeVisible();
   await expect(page.getByText('Your administrator will add you.')).toBeVisible();

@@ -1,26 +1,34 @@
-import { expect, test } from './support';
+import type { Page } from '@playwright/test';
+
+import { expect, type Person } from './support';
 import { getButton } from './support/account';
 import { confirmSheet, getVisibleText, openGroupInfo, scrollUntilVisible } from './support/admin';
+import { chatTest } from './support/chatFixtures';
+
+const test = chatTest.extend<{ openInfoPage: (person: Person) => Promise<Page> }>({
+  /** Opens the app as `person`, then the Group info of `group`. */
+  openInfoPage: async ({ group, openApp }, use) => {
+    await use(async person => {
+      const page = await openApp(person);
+      await openGroupInfo(page, group.name);
+      return page;
+    });
+  },
+});
 
 test('a member sees names, but no contacts and no Group settings', async ({
-  admin,
-  createPerson,
-  openApp,
+  theo,
+  openInfoPage,
 }) => {
-  const rosa = await createPerson('Rosa');
-  await admin.createGroup('Family', [rosa]);
-  const page = await openApp(rosa);
-  await openGroupInfo(page, 'Family');
+  const page = await openInfoPage(theo);
 
   await expect(getVisibleText(page, 'Elena Moreno')).toBeVisible();
   await expect(page.getByText('@example.')).toHaveCount(0);
   await expect(getButton(page, /^Group settings/)).toHaveCount(0);
 });
 
-test('the rules follow a change in Group settings', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openGroupInfo(page, 'Family');
+test('the rules follow a change in Group settings', async ({ admin, openInfoPage }) => {
+  const page = await openInfoPage(admin);
 
   await getButton(page, /^Group settings/).click();
   await page.getByRole('checkbox', { name: 'Videos' }).click();
@@ -34,10 +42,8 @@ for (const [option, expectedStatus] of [
   ['For 1 week', /Muted until \d+ \w+/],
   ['Always', /Muted until you turn it off/],
 ] as const) {
-  test(`muting "${option}" shows in Group info and in Chats`, async ({ admin, openApp }) => {
-    await admin.createGroup('Family');
-    const page = await openApp(admin);
-    await openGroupInfo(page, 'Family');
+  test(`muting "${option}" shows in Group info and in Chats`, async ({ admin, openInfoPage }) => {
+    const page = await openInfoPage(admin);
 
     await getButton(page, /^Mute notifications/).click();
     await confirmSheet(page, option);
@@ -46,14 +52,13 @@ for (const [option, expectedStatus] of [
     await getButton(page, 'Back').click();
     await expect(page.getByRole('heading', { name: 'Group info' })).toBeHidden();
     await getButton(page, 'Back').click();
-    await expect(getButton(page, /^Family.*muted/i)).toBeVisible();
+    await expect(getButton(page, /^Sunday Family.*muted/i)).toBeVisible();
   });
 }
 
-test('a muted group is unmuted', async ({ admin, openApp }) => {
-  await admin.updateMembership(await admin.createGroup('Family'), { mute: 'always' });
-  const page = await openApp(admin);
-  await openGroupInfo(page, 'Family');
+test('a muted group is unmuted', async ({ admin, group, openInfoPage }) => {
+  await admin.updateMembership(group, { mute: 'always' });
+  const page = await openInfoPage(admin);
 
   await getButton(page, /^Mute notifications/).click();
   await confirmSheet(page, 'Unmute');
@@ -61,11 +66,8 @@ test('a muted group is unmuted', async ({ admin, openApp }) => {
   await expect(getButton(page, /Not muted/)).toBeVisible();
 });
 
-test('leaving a group returns to Chats without it', async ({ admin, createPerson, openApp }) => {
-  const rosa = await createPerson('Rosa');
-  await admin.createGroup('Family', [rosa]);
-  const page = await openApp(rosa);
-  await openGroupInfo(page, 'Family');
+test('leaving a group returns to Chats without it', async ({ theo, openInfoPage }) => {
+  const page = await openInfoPage(theo);
 
   await scrollUntilVisible(page, getButton(page, 'Leave group'));
   await getButton(page, 'Leave group').click();

@@ -1,9 +1,9 @@
 import { expect, getSeedAssetPath } from './support';
+import { getButton } from './support/account';
 import { getBubble, getComposer, openChat } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
 import {
   createPdf,
-  getControl,
   listPhoneFiles,
   openAttachSheet,
   PHOTO_PATH,
@@ -18,7 +18,7 @@ test('acceptance check 5: a photo-only group offers only photos', async ({
   group,
   openGroupChat,
 }) => {
-  await admin.http.patch(`/admin/groups/${group.id}`, { allowedMedia: ['photo'] });
+  await admin.updateGroup(group, { allowedMedia: ['photo'] });
   const page = await openGroupChat(theo);
 
   const sheet = await openAttachSheet(page);
@@ -53,7 +53,7 @@ test('several photos arrive as separate messages, with one caption', async ({
   await pickFiles(sender, 'Photos', [PHOTO_PATH, getSeedAssetPath('cat.jpg')]);
   await sendPreview(sender);
 
-  await expect(getControl(recipient, 'Photo from Theo')).toHaveCount(2);
+  await expect(getButton(recipient, 'Photo from Theo')).toHaveCount(2);
   await expect(getBubble(recipient, 'From the weekend')).toHaveCount(1);
   await expect(getComposer(sender)).toHaveValue('');
 });
@@ -80,8 +80,8 @@ test('a 4000 × 3000 photo with EXIF orientation 6 is stored as 1536 × 2048', a
   await pickFiles(page, 'Photos', { name: 'IMG_1.jpeg', mimeType: 'image/jpeg', buffer });
   await sendPreview(page);
 
-  await expect(getControl(page, 'Photo from Theo')).toBeVisible();
-  const { messages } = (await theo.http.get(`/groups/${group.id}/messages`)).data;
+  await expect(getButton(page, 'Photo from Theo')).toBeVisible();
+  const messages = await theo.listMessages(group);
   expect(messages[0].media).toMatchObject({ width: 1536, height: 2048 });
 });
 
@@ -96,7 +96,7 @@ test('a video is sent with its duration and a thumbnail', async ({
   await sendPreview(page);
 
   await expect(page.getByRole('button', { name: /^Video from Theo, 0:0[1-9]$/ })).toBeVisible();
-  const { messages } = (await theo.http.get(`/groups/${group.id}/messages`)).data;
+  const messages = await theo.listMessages(group);
   expect(messages[0].media.hasThumbnail).toBe(true);
 });
 
@@ -104,7 +104,7 @@ test('closing the preview leaves no file on the phone', async ({ theo, openGroup
   const page = await openGroupChat(theo);
   await pickFiles(page, 'Video', VIDEO_PATH);
 
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await expect.poll(() => listPhoneFiles(page)).toEqual([]);
 });
@@ -126,7 +126,7 @@ test('cancelling an upload removes its bubble and its file', async ({ theo, open
   await pickFiles(page, 'Photos', PHOTO_PATH);
   await sendPreview(page);
 
-  await getControl(page, 'Cancel upload').click();
+  await getButton(page, 'Cancel upload').click();
 
   await expect(page.getByRole('article')).toHaveCount(0);
   await expect.poll(() => listPhoneFiles(page)).toEqual([]);
@@ -148,7 +148,7 @@ test('an upload that an app kill interrupts becomes one message', async ({
   await openChat(page, group.name);
 
   await expect(page.getByRole('button', { name: /^Album\.pdf, .* 20 MB$/ })).toBeVisible();
-  expect((await theo.http.get(`/groups/${group.id}/messages`)).data.messages).toHaveLength(1);
+  expect(await theo.listMessages(group)).toHaveLength(1);
 });
 
 test('a PDF with a Cyrillic name opens, and downloads under that name', async ({
@@ -162,7 +162,7 @@ test('a PDF with a Cyrillic name opens, and downloads under that name', async ({
   await expect(page.getByText('Page 1 of 4')).toBeVisible();
   const download = page.waitForEvent('download');
 
-  await getControl(page, 'Download').click();
+  await getButton(page, 'Download').click();
 
   expect((await download).suggestedFilename()).toBe('Рецепт 100% #2.pdf');
 });

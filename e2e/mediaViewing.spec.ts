@@ -1,11 +1,11 @@
 import { readdir } from 'node:fs/promises';
 
 import { expect, getSeedAssetPath } from './support';
-import { getBubble } from './support/chat';
+import { getButton } from './support/account';
+import { getBubble, openChat } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
 import {
   expectVideoToPlay,
-  getControl,
   listPhoneFiles,
   openGallery,
   PDF_PATH,
@@ -30,10 +30,10 @@ test('acceptance check 6: a view-once photo opens once', async ({ admin, theo, o
   await page.getByRole('button', { name: 'Tap to open' }).click();
   await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
   expect(await listPhoneFiles(page)).toEqual([]);
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
   await page.getByText('Opened', { exact: true }).click();
 
-  await expect(getControl(page, 'Close')).toBeHidden();
+  await expect(getButton(page, 'Close')).toBeHidden();
   await expect(sender.getByText('Opened by 1')).toBeVisible();
 });
 
@@ -47,13 +47,49 @@ test('a view-once photo whose response is lost can still be opened, once', async
   const page = await openGroupChat(theo);
   await page.route('**/stream?*', route => route.fetch().then(() => route.abort()), { times: 1 });
   await page.getByRole('button', { name: 'Tap to open' }).click();
-  await expect(getControl(page, 'Retry')).toBeVisible();
-  await getControl(page, 'Close').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await getButton(page, 'Close').click();
 
   await page.getByRole('button', { name: 'Tap to open' }).click();
 
   await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('Opened', { exact: true })).toBeVisible();
+});
+
+test('a view-once photo that an app kill interrupts can still be opened', async ({
+  admin,
+  theo,
+  group,
+  openGroupChat,
+}) => {
+  await admin.sendFile(group, PHOTO_PATH, { viewOnce: true });
+  const page = await openGroupChat(theo);
+  await page.route('**/stream?*', route => route.fetch(), { times: 1 });
+  await page.getByRole('button', { name: 'Tap to open' }).click();
+  await expect.poll(() => theo.listMessages(group)).toMatchObject([{ viewOnceState: 'opened' }]);
+
+  await page.reload();
+  await openChat(page, group.name);
+  await page.getByRole('button', { name: 'Tap to open' }).click();
+
+  await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
+});
+
+test('a view-once photo that was shown before an app kill stays opened', async ({
+  admin,
+  theo,
+  group,
+  openGroupChat,
+}) => {
+  await admin.sendFile(group, PHOTO_PATH, { viewOnce: true });
+  const page = await openGroupChat(theo);
+  await page.getByRole('button', { name: 'Tap to open' }).click();
+  await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
+
+  await page.reload();
+  await openChat(page, group.name);
+
   await expect(page.getByText('Opened', { exact: true })).toBeVisible();
 });
 
@@ -69,7 +105,7 @@ test('acceptance check 7: without download access a video plays, with no Downloa
   await page.getByRole('button', { name: 'Video from' }).click();
 
   await expectVideoToPlay(page);
-  await expect(getControl(page, 'Download')).toBeHidden();
+  await expect(getButton(page, 'Download')).toBeHidden();
 });
 
 test('acceptance check 8: after the retention period a photo shows "Media expired"', async ({
@@ -86,7 +122,7 @@ test('acceptance check 8: after the retention period a photo shows "Media expire
     });
     return entries.filter(entry => entry.isFile());
   };
-  await admin.http.patch(`/admin/groups/${group.id}`, { retentionDays: 1 });
+  await admin.updateGroup(group, { retentionDays: 1 });
   await admin.sendFile(group, PHOTO_PATH, { text: 'The lake' });
   const page = await openGroupChat(theo);
   await expect.poll(() => listPhoneFiles(page)).toHaveLength(1);
@@ -132,7 +168,7 @@ test('a view-once video plays, and its lease is refused after closing', async ({
   await expectVideoToPlay(page);
   const { pathname, search } = new URL((await stream).url());
 
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   const getStatus = async () =>
     (await theo.http.get(pathname + search, { validateStatus: null })).status;
@@ -151,7 +187,7 @@ test('a view-once PDF renders from memory, and has no Download button for an adm
   await page.getByRole('button', { name: 'Tap to open' }).click();
 
   await expect(page.getByText('Page 1 of 4')).toBeVisible();
-  await expect(getControl(page, 'Download')).toBeHidden();
+  await expect(getButton(page, 'Download')).toBeHidden();
   expect(await listPhoneFiles(page)).toEqual([]);
 });
 
@@ -166,7 +202,7 @@ test('no copy of a PDF remains after it is closed', async ({
   await page.getByRole('button', { name: 'Reunion plan.pdf, 4 pages' }).click();
   await expect(page.getByText('Page 1 of 4')).toBeVisible();
 
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await expect.poll(() => listPhoneFiles(page)).toEqual([]);
 });
@@ -180,7 +216,7 @@ test('without download access only the thumbnail of a viewed photo is stored', a
   await admin.sendFile(group, PHOTO_PATH);
   const page = await openGroupChat(theo);
 
-  await getControl(page, PHOTO_LABEL).click();
+  await getButton(page, PHOTO_LABEL).click();
 
   await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
   await expect.poll(() => listPhoneFiles(page)).toEqual([expect.stringContaining('thumbnail')]);
@@ -189,7 +225,7 @@ test('without download access only the thumbnail of a viewed photo is stored', a
 test('a double tap zooms a photo', async ({ admin, theo, group, openGroupChat }) => {
   await admin.sendFile(group, PHOTO_PATH);
   const page = await openGroupChat(theo);
-  await getControl(page, PHOTO_LABEL).click();
+  await getButton(page, PHOTO_LABEL).click();
   const photo = page.getByRole('img', { name: PHOTO_LABEL });
   await expect(photo).toBeAttached();
 
@@ -201,12 +237,12 @@ test('a double tap zooms a photo', async ({ admin, theo, group, openGroupChat })
 test('a downward swipe closes a photo', async ({ admin, theo, group, openGroupChat }) => {
   await admin.sendFile(group, PHOTO_PATH);
   const page = await openGroupChat(theo);
-  await getControl(page, PHOTO_LABEL).click();
+  await getButton(page, PHOTO_LABEL).click();
   await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
 
   await swipeViewer(page, { x: 0, y: 250 });
 
-  await expect(getControl(page, 'Close')).toBeHidden();
+  await expect(getButton(page, 'Close')).toBeHidden();
 });
 
 test('the gallery lists photos, videos and documents, and no view-once media', async ({
@@ -233,7 +269,7 @@ test('the viewer swipes between gallery items', async ({ admin, theo, group, ope
   await admin.sendFile(group, PHOTO_PATH);
   const page = await openGroupChat(theo);
   await openGallery(page);
-  await getControl(page, PHOTO_LABEL).click();
+  await getButton(page, PHOTO_LABEL).click();
   await expect(page.getByRole('img', { name: PHOTO_LABEL })).toBeAttached();
 
   await swipeViewer(page, { x: -160, y: 0 });

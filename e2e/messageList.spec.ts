@@ -11,6 +11,7 @@ import {
   sendText,
 } from './support/chat';
 import { chatTest } from './support/chatFixtures';
+import { setForeground } from './support/phone';
 
 const test = chatTest.extend<{ history: Schemas['Message'][] }>({
   history: [
@@ -165,13 +166,13 @@ test.describe('with everything read', () => {
   }) => {
     const page = await openGroupChat(theo);
     await getStableTop(getNumberedBubble(page, 200));
-    await page.evaluate(() => window.platform.lifecycle.setForeground(false));
+    await setForeground(page, false);
     for (let number = 201; number <= 230; number++) {
       await admin.sendText(group, formatNumberedText(number));
     }
     await expect(page.getByLabel(formatNumberedText(230)).first()).toBeAttached();
 
-    await page.evaluate(() => window.platform.lifecycle.setForeground(true));
+    await setForeground(page, true);
 
     await expect(getJumpButton(page)).toHaveAccessibleName(/, (2\d|30) new messages$/);
     await expect(getNumberedBubble(page, 200)).toBeInViewport();

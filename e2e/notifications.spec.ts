@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { expect } from './support';
 import { getBubble } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
-
-function listNotifications(page: Page) {
-  return page.evaluate(() => window.platform.notifications.displayed);
-}
+import { listNotifications, setForeground } from './support/phone';
 
 test('acceptance check 9: a message in the background shows "New activity" and nothing else', async ({
   admin,
@@ -16,7 +11,7 @@ test('acceptance check 9: a message in the background shows "New activity" and n
 }) => {
   const page = await openApp(theo);
   await expect(page.getByRole('button', { name: group.name })).toBeVisible();
-  await page.evaluate(() => window.platform.lifecycle.setForeground(false));
+  await setForeground(page, false);
 
   await admin.sendText(group, 'The gate code is 4417');
 
@@ -32,7 +27,7 @@ test('a tapped notification replaces the open chat with its own group', async ({
 }) => {
   const cousins = await admin.createGroup('Cousins', [theo]);
   const page = await openGroupChat(theo);
-  await page.evaluate(() => window.platform.lifecycle.setForeground(false));
+  await setForeground(page, false);
   await admin.sendText(cousins, 'The cabin is booked');
   await expect.poll(() => listNotifications(page)).toHaveLength(1);
 
@@ -53,12 +48,12 @@ test('a message that arrives in an open chat in the background stays unread and 
   openGroupChat,
 }) => {
   const page = await openGroupChat(theo);
-  await page.evaluate(() => window.platform.lifecycle.setForeground(false));
+  await setForeground(page, false);
   await admin.sendText(group, 'Are you there?');
   await expect(getBubble(page, 'Are you there?')).toBeVisible();
   await expect.poll(() => listNotifications(page)).toHaveLength(1);
 
-  await page.evaluate(() => window.platform.lifecycle.setForeground(true));
+  await setForeground(page, true);
 
   await expect.poll(() => listNotifications(page)).toEqual([]);
 });

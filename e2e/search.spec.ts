@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getSeedAssetPath, test } from './support';
+import { expect, getSeedAssetPath } from './support';
 import { getButton } from './support/account';
 import { getVisibleText, scrollUntilVisible } from './support/admin';
-import { formatNumberedText, getBubble, openChat, sendNumberedTexts } from './support/chat';
+import { formatNumberedText, getBubble, sendNumberedTexts } from './support/chat';
+import { chatTest as test } from './support/chatFixtures';
 
 async function searchFromChats(page: Page, query: string): Promise<void> {
   await getButton(page, 'Search messages').click();
@@ -12,9 +13,9 @@ async function searchFromChats(page: Page, query: string): Promise<void> {
 
 test('a result highlights the match and opens the conversation at that message', async ({
   admin,
+  group,
   openApp,
 }) => {
-  const group = await admin.createGroup('Family');
   await admin.sendText(group, 'Meet at the CAFÉ at noon');
   await sendNumberedTexts(admin, group, 80);
   const page = await openApp(admin);
@@ -29,14 +30,13 @@ test('a result highlights the match and opens the conversation at that message',
 
 test('a search inside a group finds only its messages, and returns to its conversation', async ({
   admin,
-  openApp,
+  group,
+  openGroupChat,
 }) => {
-  const group = await admin.createGroup('Family');
   await admin.sendText(group, 'Pancakes at home');
   await sendNumberedTexts(admin, group, 80);
   await admin.sendText(await admin.createGroup('Cousins'), 'Pancakes at the lake');
-  const page = await openApp(admin);
-  await openChat(page, 'Family');
+  const page = await openGroupChat(admin);
 
   await getButton(page, 'Search this group').click();
   await page.getByRole('searchbox').fill('cake');
@@ -46,8 +46,7 @@ test('a search inside a group finds only its messages, and returns to its conver
   await expect(getBubble(page, 'Pancakes at home')).toBeInViewport();
 });
 
-test('a matching file name is shown beside its caption', async ({ admin, openApp }) => {
-  const group = await admin.createGroup('Family');
+test('a matching file name is shown beside its caption', async ({ admin, group, openApp }) => {
   await admin.sendFile(group, getSeedAssetPath('Reunion plan.pdf'), { text: 'Please read' });
   const page = await openApp(admin);
 
@@ -56,8 +55,8 @@ test('a matching file name is shown beside its caption', async ({ admin, openApp
   await expect(getButton(page, /Please read.*Reunion plan\.pdf/)).toBeVisible();
 });
 
-test('results are paged to the oldest match', async ({ admin, openApp }) => {
-  await sendNumberedTexts(admin, await admin.createGroup('Family'), 120);
+test('results are paged to the oldest match', async ({ admin, group, openApp }) => {
+  await sendNumberedTexts(admin, group, 120);
   const page = await openApp(admin);
 
   await searchFromChats(page, 'message');
@@ -65,8 +64,8 @@ test('results are paged to the oldest match', async ({ admin, openApp }) => {
   await scrollUntilVisible(page, page.getByRole('button', { name: formatNumberedText(1) }));
 });
 
-test('a deleted message leaves the results on screen', async ({ admin, openApp }) => {
-  const message = await admin.sendText(await admin.createGroup('Family'), 'The surprise is a cat');
+test('a deleted message leaves the results on screen', async ({ admin, group, openApp }) => {
+  const message = await admin.sendText(group, 'The surprise is a cat');
   const page = await openApp(admin);
   await searchFromChats(page, 'surprise');
   await expect(getButton(page, /is a cat/)).toBeVisible();
@@ -76,28 +75,26 @@ test('a deleted message leaves the results on screen', async ({ admin, openApp }
   await expect(getVisibleText(page, 'No results')).toBeVisible();
 });
 
-test('removal from a group removes its results', async ({ admin, createPerson, openApp }) => {
-  const rosa = await createPerson('Rosa');
-  const group = await admin.createGroup('Family', [rosa]);
+test('removal from a group removes its results', async ({ admin, theo, group, openApp }) => {
   await admin.sendText(group, 'The surprise is a cat');
-  const page = await openApp(rosa);
+  const page = await openApp(theo);
   await searchFromChats(page, 'surprise');
   await expect(getButton(page, /is a cat/)).toBeVisible();
 
-  await admin.http.delete(`/admin/groups/${group.id}/members/${rosa.id}`);
+  await admin.removeMember(group, theo);
 
   await expect(getVisibleText(page, 'No results')).toBeVisible();
 });
 
-test('a search typed offline runs on reconnect', async ({ admin, openApp }) => {
-  await admin.sendText(await admin.createGroup('Family'), 'Pancakes at home');
+test('a search typed offline runs on reconnect', async ({ admin, group, openApp }) => {
+  await admin.sendText(group, 'Pancakes at home');
   const page = await openApp(admin);
-  await expect(getButton(page, /^Family/)).toBeVisible();
+  await expect(getButton(page, /^Sunday Family/)).toBeVisible();
   await page.context().setOffline(true);
   await searchFromChats(page, 'cake');
   await expect(getVisibleText(page, 'Search needs a connection')).toBeVisible();
 
   await page.context().setOffline(false);
 
-  await expect(getButton(page, /^You · Family.*Pancakes/)).toBeVisible();
+  await expect(getButton(page, /^You · Sunday Family.*Pancakes/)).toBeVisible();
 });

@@ -1,29 +1,46 @@
-import { expect, getSeedAssetPath, Person, test } from './support';
+import type { Page } from '@playwright/test';
+
+import { expect, getSeedAssetPath, Person } from './support';
 import { chooseWallpaperPhoto, getButton, openSettings } from './support/account';
+import { chatTest } from './support/chatFixtures';
+import type { Fixtures } from './support/fixtures';
+
+const test = chatTest.extend<{ openSettingsPage: Fixtures['openApp'] }>({
+  /** Opens the app as `person`, then the Settings tab. */
+  openSettingsPage: async ({ openApp }, use) => {
+    await use(async (person, options): Promise<Page> => {
+      const page = await openApp(person, options);
+      await openSettings(page);
+      return page;
+    });
+  },
+});
 
 test('a new display name reaches another member at once', async ({
   admin,
-  createPerson,
+  theo,
+  group,
   openApp,
+  openSettingsPage,
 }) => {
-  const rosa = await createPerson('Rosa');
-  await rosa.sendText(await admin.createGroup('Family', [rosa]), 'Hello');
+  await theo.sendText(group, 'Hello');
   const adminPage = await openApp(admin);
-  const page = await openApp(rosa);
-  await openSettings(page);
+  const page = await openSettingsPage(theo);
 
-  await getButton(page, 'Rosa, change your name').click();
-  await page.getByLabel('Display name').fill(' Abuela ');
+  await getButton(page, 'Theo, change your name').click();
+  await page.getByLabel('Display name').fill(' Abuelo ');
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, 'Abuela, change your name')).toBeVisible();
-  await expect(adminPage.getByRole('button', { name: /Abuela: Hello/ })).toBeVisible();
+  await expect(getButton(page, 'Abuelo, change your name')).toBeVisible();
+  await expect(adminPage.getByRole('button', { name: /Abuelo: Hello/ })).toBeVisible();
 });
 
-test('the chosen theme applies at once and after a relaunch', async ({ admin, openApp }) => {
-  const page = await openApp(admin);
+test('the chosen theme applies at once and after a relaunch', async ({
+  admin,
+  openSettingsPage,
+}) => {
+  const page = await openSettingsPage(admin);
   const darkText = 'rgb(222, 224, 255)';
-  await openSettings(page);
 
   await page.getByRole('radio', { name: 'Dark' }).click();
 
@@ -32,39 +49,47 @@ test('the chosen theme applies at once and after a relaunch', async ({ admin, op
   await expect(page.getByRole('heading', { name: 'Chats' })).toHaveCSS('color', darkText);
 });
 
-test('the preset of a group colors its conversation', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openSettings(page);
+test('the preset of a group colors its conversation', async ({
+  admin,
+  group,
+  openSettingsPage,
+}) => {
+  const page = await openSettingsPage(admin);
 
   await getButton(page, 'Chat wallpaper').click();
-  await page.getByRole('button', { name: /^Family/ }).click();
+  await page.getByRole('button', { name: group.name }).click();
   const save = page.waitForResponse('**/membership');
   await page.getByRole('radio', { name: 'Forest' }).click();
   await save;
 
   await page.reload();
-  await page.getByRole('button', { name: /^Family/ }).click();
+  await page.getByRole('button', { name: group.name }).click();
   await expect(page.getByTestId('wallpaper')).toHaveCSS('background-color', 'rgb(217, 239, 226)');
 });
 
-test('a default photo appears in a conversation after a relaunch', async ({ admin, openApp }) => {
-  await admin.createGroup('Family');
-  const page = await openApp(admin);
-  await openSettings(page);
+test('a default photo appears in a conversation after a relaunch', async ({
+  admin,
+  group,
+  openSettingsPage,
+}) => {
+  const page = await openSettingsPage(admin);
 
   await chooseWallpaperPhoto(page, getSeedAssetPath('lake.jpg'));
 
   await page.reload();
-  await page.getByRole('button', { name: /^Family/ }).click();
+  await page.getByRole('button', { name: group.name }).click();
   await expect(page.getByTestId('wallpaper').locator('img')).toBeAttached();
 });
 
-test('signing out another device returns it to Welcome', async ({ admin, server, openApp }) => {
+test('signing out another device returns it to Welcome', async ({
+  server,
+  admin,
+  openApp,
+  openSettingsPage,
+}) => {
   const device = { platform: 'ios', label: 'iPad Air' } as const;
   const tabletPage = await openApp(await Person.signIn(server, admin.contact, { device }));
-  const page = await openApp(admin);
-  await openSettings(page);
+  const page = await openSettingsPage(admin);
 
   await page.getByRole('button', { name: /^My devices/ }).click();
   await getButton(page, 'Sign out iPad Air').click();
@@ -75,15 +100,13 @@ test('signing out another device returns it to Welcome', async ({ admin, server,
 });
 
 test('the e-mail reminder is sent once it is turned on', async ({
-  admin,
   server,
-  createPerson,
-  openApp,
+  admin,
+  theo,
+  group,
+  openSettingsPage,
 }) => {
-  const rosa = await createPerson('Rosa');
-  const group = await admin.createGroup('Family', [rosa]);
-  const page = await openApp(rosa, { os: 'ios' });
-  await openSettings(page);
+  const page = await openSettingsPage(theo, { os: 'ios' });
 
   const save = page.waitForResponse(response => response.request().method() === 'PATCH');
   await page.getByRole('switch', { name: 'E-mail reminder' }).click();
@@ -91,12 +114,14 @@ test('the e-mail reminder is sent once it is turned on', async ({
   await admin.sendText(group, 'Dinner at eight');
   await server.advanceClock(61 * 60);
 
-  expect((await server.readInbox(rosa.contact)).at(-1)?.body.trim()).toBe('New activity');
+  expect((await server.readInbox(theo.contact)).at(-1)?.body.trim()).toBe('New activity');
 });
 
-test('a sign-out made offline ends the session after reconnecting', async ({ admin, openApp }) => {
-  const page = await openApp(admin);
-  await openSettings(page);
+test('a sign-out made offline ends the session after reconnecting', async ({
+  admin,
+  openSettingsPage,
+}) => {
+  const page = await openSettingsPage(admin);
   await page.context().setOffline(true);
 
   await getButton(page, 'Sign out').click();

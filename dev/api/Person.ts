@@ -51,6 +51,10 @@ export class Person {
     return (await this.http.post('/admin/groups', body)).data;
   }
 
+  async updateGroup(group: Identified, update: Schemas['GroupUpdate']): Promise<void> {
+    await this.http.patch(`/admin/groups/${group.id}`, update);
+  }
+
   /** Adds `member` to `group`, or changes their permissions. */
   async putMember(
     group: Identified,
@@ -58,6 +62,15 @@ export class Person {
     permissions: Schemas['MemberPermissions'] = {},
   ): Promise<void> {
     await this.http.put(`/admin/groups/${group.id}/members/${member.id}`, permissions);
+  }
+
+  async removeMember(group: Identified, member: Identified): Promise<void> {
+    await this.http.delete(`/admin/groups/${group.id}/members/${member.id}`);
+  }
+
+  /** Returns the newest page of `group`, oldest first. */
+  async listMessages(group: Identified): Promise<Message[]> {
+    return (await this.http.get(`/groups/${group.id}/messages`)).data.messages;
   }
 
   async updateMembership(group: Identified, update: Schemas['MembershipUpdate']): Promise<void> {

@@ -3,15 +3,14 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Person } from '../../dev/api/Person';
 import { getButton } from './account';
 
+export type AdminPanel = 'Members' | 'Groups' | 'Devices';
+
 /** Ignores the screens that the current one covers. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });
 }
 
-export async function openAdminPanel(
-  page: Page,
-  name: 'Members' | 'Groups' | 'Devices',
-): Promise<void> {
+export async function openAdminPanel(page: Page, name: AdminPanel): Promise<void> {
   await page.getByRole('tab', { name: 'Admin' }).click();
   await page.getByRole('radio', { name }).click();
 }

@@ -1,4 +1,4 @@
-import { test as base, type BrowserContext, type Page } from '@playwright/test';
+import { expect, test as base, type BrowserContext, type Page } from '@playwright/test';
 import express, { Router } from 'express';
 
 import type { Schemas } from '../../dev/api/DevApi';
@@ -38,6 +38,12 @@ export interface Fixtures {
   safeAreaInsets: { top: number; bottom: number };
   /** The system font size, in percent. Chromium applies it only with `isMobile`. */
   textSizePercent: number;
+}
+
+/** A `blob:` or `data:` URL has no host. */
+function listOtherHosts(urls: string[], serverUrl: string): string[] {
+  const hosts = new Set(urls.map(url => new URL(url).host));
+  return [...hosts].filter(host => host !== '' && host !== new URL(serverUrl).host);
 }
 
 export const test = base.extend<Fixtures>({
@@ -110,11 +116,14 @@ export const test = base.extend<Fixtures>({
   openApp: async ({ browser, previewUrl, safeAreaInsets, textSizePercent }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
+    const requestedUrls: string[] = [];
     await use(async (person, { prepare, ...parameters } = {}) => {
       const context = await browser.newContext({ baseURL: previewUrl });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => uncaughtErrors.push(error));
+      page.on('request', request => requestedUrls.push(request.url()));
+      page.on('websocket', socket => requestedUrls.push(socket.url()));
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
       await prepare?.(page);
@@ -127,5 +136,6 @@ export const test = base.extend<Fixtures>({
     await Promise.all(contexts.map(context => context.close()));
     // An uncaught error would crash the app on a phone.
     if (uncaughtErrors[0]) throw uncaughtErrors[0];
+    expect(listOtherHosts(requestedUrls, previewUrl), 'hosts other than the server').toEqual([]);
   },
 });
