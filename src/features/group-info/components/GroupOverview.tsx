@@ -9,7 +9,7 @@ import { useAppNavigation } from '@shared/navigation';
 import { useIsAdministrator } from '@shared/session';
 
 import { describeRules } from '../services/describeRules';
-import { MuteRow } from './MuteRow';
+import { MuteDurationRow } from './MuteDurationRow';
 import { RuleRow } from './RuleRow';
 
 /** Everything above the member list. */
@@ -37,7 +37,7 @@ export function GroupOverview({ group }: { group: Group }): ReactElement {
           leading={<IconTile icon="search-outline" />}
           onPress={() => navigation.navigate('Search', { groupId })}
         />
-        <MuteRow membership={group.membership} />
+        <MuteDurationRow membership={group.membership} />
         <WallpaperRow groupId={groupId} />
         {isAdministrator && (
           <ListRow

@@ -24,7 +24,7 @@ const MUTE_OPTIONS: readonly { duration: MuteDuration; icon: IconName }[] = [
   { duration: 'always', icon: 'notifications-off-outline' },
 ];
 
-export function MuteRow({ membership }: { membership: Membership }): ReactElement {
+export function MuteDurationRow({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation('groupInfo');
   const { sync } = useServices();
   const { formatDayAndTime } = useDateFormats();
