@@ -1,22 +1,20 @@
 import { clsx } from 'clsx';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useConnectionProblem } from '@shared/realtime';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Renders nothing while the connection works. */
 export function ConnectionBanner({ className }: { className?: string }): ReactElement | null {
   const { t } = useTranslation();
   const problem = useConnectionProblem();
   const text = problem && t(`connection.${problem}`);
-
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   if (!text) return null;
   return (
@@ -33,7 +31,7 @@ export function ConnectionBanner({ className }: { className?: string }): ReactEl
         size={16}
         color="warning"
       />
-      <Text variant="secondaryMedium" color="warning" className="shrink">
+      <Text variant="captionStrong" color="warning" className="shrink">
         {text}
       </Text>
     </View>

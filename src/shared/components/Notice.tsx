@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Tone, tones } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: IconName;
@@ -12,13 +13,14 @@ interface NoticeProps {
   tone?: Tone;
 }
 
-/** A tinted, announced message that stays on the screen. */
+/** A tinted message that stays on the screen. A warning is announced. */
 export function Notice({ icon, message, tone = 'primary' }: NoticeProps): ReactElement {
   const { backgroundClass, foreground } = tones[tone];
+  const isWarning = tone === 'warning';
+  useAnnouncement(isWarning ? message : null);
   return (
     <View
-      role="alert"
-      aria-live="polite"
+      role={isWarning ? 'alert' : 'note'}
       className={clsx('flex-row gap-2.5 rounded-input px-4 py-3', backgroundClass)}
     >
       <Icon name={icon} color={foreground} />

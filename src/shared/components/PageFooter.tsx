@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Requests the next page, unless a request is running or the last one awaits a retry. */
 export function loadNextPage(query: UseInfiniteQueryResult): void {
@@ -17,6 +18,7 @@ export function loadNextPage(query: UseInfiniteQueryResult): void {
 /** The end of a paged list: progress, or a retry after a failed page. */
 export function PageFooter({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {
   const { t } = useTranslation();
+  useAnnouncement(query.isFetchNextPageError ? t('pageFailed') : null);
   if (query.isFetchingNextPage) {
     return (
       <View className="py-4">

@@ -7,23 +7,27 @@ import { useTheme } from '@shared/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+/** Keeps a toast below the header's title and buttons. */
+const HEADER_CLEARANCE = 68;
 
 function ToastBody({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   const { colors } = useTheme();
   const isError = type === 'error';
+  useAnnouncement(isVisible ? text1 : null);
   if (!isVisible) return null;
   return (
     <View
       role="alert"
-      aria-live="polite"
-      className="mx-5 min-h-12 max-w-[90%] flex-row items-center gap-2.5 rounded-[24px] bg-tab-bar px-4 py-3"
+      className="pointer-events-none mx-5 min-h-12 max-w-[90%] flex-row items-center gap-2.5 rounded-[24px] bg-text px-4 py-3"
       style={{ boxShadow: `0 6px 24px ${colors.glow}` }}
     >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'danger' : 'success'}
+        color={isError ? 'dangerInverse' : 'successInverse'}
       />
-      <Text variant="secondaryMedium" className="shrink">
+      <Text variant="secondaryMedium" color="background" className="shrink">
         {text1}
       </Text>
     </View>
@@ -37,7 +41,7 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={top + 8} />;
+  return <Toast config={toastConfig} topOffset={top + HEADER_CLEARANCE} />;
 }
 
 export function showSuccessToast(message: string): void {

@@ -49,4 +49,5 @@ export * from './TextField';
 export * from './TextInput';
 export * from './Toast';
 export * from './tones';
+export * from './useAnnouncement';
 export * from './useBottomPadding';

@@ -20,12 +20,15 @@ const light = {
   onBubbleOwnSecondary: '#e3ecff',
   bubbleOther: '#ffffff',
   success: '#00753a',
+  successInverse: '#00e475',
   warning: '#7a5200',
   warningTint: '#ffedc2',
   attention: '#d97500',
   danger: '#ba1a1a',
   dangerTint: '#ffe3e0',
+  dangerInverse: '#ffb4ab',
   tabBar: '#ffffff',
+  tabSelected: '#dde6ff',
   glow: '#0058ca2e',
   scrim: '#070b28',
   viewer: '#030517',
@@ -60,12 +63,15 @@ const dark: Palette = {
   onBubbleOwnSecondary: '#c5cdf5',
   bubbleOther: '#1e2342',
   success: '#00e475',
+  successInverse: '#00753a',
   warning: '#ffd166',
   warningTint: '#3a3223',
   attention: '#ffd166',
   danger: '#ffb4ab',
   dangerTint: '#43202e',
+  dangerInverse: '#ba1a1a',
   tabBar: '#232846',
+  tabSelected: '#2f3c78',
   glow: '#2979ff38',
   scrim: '#02030f',
 };
@@ -118,6 +124,8 @@ export const fontFamilies = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** For headers, tabs and segmented controls, which would otherwise leave little room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** Converts a token name to its Tailwind name: `textSecondary` to `text-secondary`. */
 export function formatColorName(token: string): string {

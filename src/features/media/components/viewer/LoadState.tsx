@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ApiError, getErrorText } from '@shared/api';
-import { Button, EmptyState, ErrorState, Spinner, Text } from '@shared/components';
+import { Button, EmptyState, ErrorState, Spinner, Text, useAnnouncement } from '@shared/components';
 
 export function LoadingOverlay(): ReactElement {
   return (
@@ -37,10 +37,12 @@ export function LoadFailure({ error, onRetry }: LoadFailureProps): ReactElement 
 /** Floats over a thumbnail whose full-size photo failed to load. */
 export function LoadFailureBanner({ error, onRetry }: LoadFailureProps): ReactElement {
   const { t } = useTranslation();
+  const message = getErrorText(error);
+  useAnnouncement(message);
   return (
     <View className="absolute inset-x-4 bottom-2 flex-row items-center gap-3 rounded-card bg-card py-2 pl-4 pr-2">
       <Text role="alert" variant="secondary" className="flex-1">
-        {getErrorText(error)}
+        {message}
       </Text>
       <Button isCompact variant="secondary" label={t('actions.retry')} onPress={onRetry} />
     </View>
