@@ -2,13 +2,14 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
 import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName, PressableScale, Text } from '@shared/components';
 import type { TabRoutes } from '@shared/navigation';
-import { useTheme } from '@shared/theme';
+import { MAX_BAR_FONT_SCALE, useTheme } from '@shared/theme';
 
 import { ContentFade } from './ContentFade';
 
@@ -38,7 +39,12 @@ function TabButton({ name, isFocused, hasDot, onPress }: TabButtonProps): ReactE
       aria-selected={isFocused}
       onPress={onPress}
     >
-      <View className="min-h-16 min-w-24 items-center justify-center gap-0.5 px-2 py-2">
+      <View
+        className={clsx(
+          'min-h-14 min-w-24 items-center justify-center gap-0.5 rounded-full px-3 py-1.5',
+          isFocused ? 'bg-tab-selected' : 'bg-transparent',
+        )}
+      >
         <View>
           <Icon
             name={tabIcons[name][isFocused ? 'focused' : 'unfocused']}
@@ -49,7 +55,7 @@ function TabButton({ name, isFocused, hasDot, onPress }: TabButtonProps): ReactE
             <View className="absolute -right-1 -top-0.5 size-3 rounded-full border-2 border-tab-bar bg-attention" />
           )}
         </View>
-        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.5}>
+        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {label}
         </Text>
       </View>
@@ -76,7 +82,7 @@ export function FloatingTabBar({
       <ContentFade />
       <View
         role="tablist"
-        className="flex-row rounded-full border border-fill-strong bg-tab-bar px-2"
+        className="flex-row rounded-full border border-fill-strong bg-tab-bar p-1"
         style={{ boxShadow: `0 8px 28px ${colors.glow}` }}
       >
         {state.routes.map((route, routeIndex) => (

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { type ColorToken, useTheme } from '@shared/theme';
+import { type ColorToken, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, useTheme } from '@shared/theme';
 
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -10,7 +10,7 @@ import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+export type ButtonVariant = 'primary' | 'tinted' | 'secondary' | 'danger' | 'plain';
 
 interface ButtonAppearance {
   backgroundClass: string;
@@ -19,6 +19,7 @@ interface ButtonAppearance {
 
 const appearances: Record<ButtonVariant | 'disabled', ButtonAppearance> = {
   primary: { backgroundClass: 'bg-button-to', foreground: 'onPrimary' },
+  tinted: { backgroundClass: 'bg-primary-tint', foreground: 'primary' },
   secondary: { backgroundClass: 'bg-fill', foreground: 'text' },
   danger: { backgroundClass: 'bg-danger-tint', foreground: 'danger' },
   plain: { backgroundClass: 'bg-transparent', foreground: 'primary' },
@@ -32,6 +33,8 @@ interface ButtonProps {
   icon?: IconName;
   /** Uses the 44 dp height of a button in a row. */
   isCompact?: boolean;
+  /** Is compact, and limits the label's font scale like the header's title. */
+  isInHeader?: boolean;
   /** Shows progress and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -44,7 +47,8 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  isCompact = false,
+  isInHeader = false,
+  isCompact = isInHeader,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -78,7 +82,12 @@ export function Button({
           ) : (
             icon && <Icon name={icon} size={18} color={foreground} />
           )}
-          <Text variant="bodyStrong" color={foreground} className="shrink text-center">
+          <Text
+            variant="bodyStrong"
+            color={foreground}
+            maxFontSizeMultiplier={isInHeader ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+            className="shrink text-center"
+          >
             {label}
           </Text>
         </View>

@@ -25,7 +25,8 @@ interface DeviceRowProps {
   device: Device;
   /** Defaults to the device's label. */
   title?: string;
-  /** The current device always shows its badge instead. */
+  /** The current device always shows its own badge instead. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   isWarning?: boolean;
   onPress?: () => void;
@@ -34,6 +35,7 @@ interface DeviceRowProps {
 export function DeviceRow({
   device,
   title = device.label,
+  badge,
   trailing,
   isWarning = false,
   onPress,
@@ -65,7 +67,8 @@ export function DeviceRow({
           tone={isWarning ? 'warning' : 'primary'}
         />
       }
-      trailing={isCurrent ? <Badge label={t('devices.thisDevice')} /> : trailing}
+      detail={isCurrent ? <Badge label={t('devices.thisDevice')} /> : badge}
+      trailing={trailing}
       onPress={onPress}
     />
   );

@@ -1,5 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { useIsTallWindow } from '@shared/hooks';
 
 import type { IconName } from './Icon';
 import { IconHalo } from './IconHalo';
@@ -16,9 +19,10 @@ interface EmptyStateProps {
 
 /** Centers itself in the free space of its parent. */
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const isTall = useIsTallWindow();
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
-      <IconHalo icon={icon} tone={tone} />
+    <View className={clsx('grow items-center justify-center gap-2 px-4', isTall ? 'py-8' : 'py-2')}>
+      <IconHalo icon={icon} tone={tone} size={isTall ? 128 : 88} />
       <Text role="heading" variant="heading" className="pt-3 text-center">
         {title}
       </Text>

@@ -6,14 +6,16 @@ import type { ColorToken } from '@shared/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const ROW_CLASSES = 'min-h-[62px] flex-row items-center gap-3 px-4 py-2.5';
+const ROW_CLASSES = 'min-h-[62px] flex-row items-center gap-3 px-4 py-3';
 
 interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
   subtitle?: ReactNode;
   leading?: ReactNode;
-  /** Defaults to a chevron on a pressable row; null removes it. */
+  /** A badge or a value. It moves under the text when both do not fit side by side. */
+  detail?: ReactNode;
+  /** Defaults to a chevron on a pressable row without `detail`; null removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -24,16 +26,16 @@ export function ListRow({
   titleColor = 'text',
   subtitle,
   leading,
+  detail,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  trailing = onPress && !detail && <Icon name="chevron-forward" size={18} color="textSecondary" />,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const content = (
     <>
       {leading}
-      {/* `trailing` wraps under the text when it would leave less than the text's flex basis. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-[128px]">
+        <View className="shrink grow">
           <Text variant="bodyMedium" color={titleColor}>
             {title}
           </Text>
@@ -43,8 +45,9 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {trailing}
+        {detail}
       </View>
+      {trailing}
     </>
   );
   if (!onPress) {

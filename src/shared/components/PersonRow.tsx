@@ -31,7 +31,7 @@ export function PersonRow({ userId, person, subtitle, onPress }: PersonRowProps)
       title={usePersonName(userId, displayName)}
       subtitle={subtitle}
       leading={<Avatar id={userId} name={displayName} isInactive={isDeactivated} />}
-      trailing={badge}
+      detail={badge}
       onPress={onPress}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppNavigation } from '@shared/navigation';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,7 +29,12 @@ export function ScreenHeader({ title, children, trailing }: ScreenHeaderProps): 
       <View className="flex-1">
         {children}
         {title !== undefined && (
-          <Text role="heading" variant="rowTitle" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

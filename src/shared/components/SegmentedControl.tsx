@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
+
 import { Text } from './Text';
 
 export interface Segment<Value extends string> {
@@ -42,11 +44,15 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'grow flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1',
+                'grow flex-row items-center justify-center gap-1.5 rounded-full px-2 py-1',
                 isSelected ? 'bg-primary' : 'bg-transparent',
               )}
             >
-              <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+              <Text
+                variant="secondaryStrong"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+              >
                 {segment.label}
               </Text>
               {segment.hasDot && !isSelected && (

@@ -23,7 +23,7 @@ export function SheetAction({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-[52px] flex-row items-center gap-3.5 px-6 py-2 active:bg-fill"
+      className="min-h-[52px] flex-row items-center gap-3.5 px-5 py-2 active:bg-fill"
     >
       <Icon name={icon} size={22} color={color} />
       <Text variant="bodyMedium" color={color} className="flex-1">

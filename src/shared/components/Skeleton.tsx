@@ -31,7 +31,7 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
     <Skeleton>
       <Card>
         {Array.from({ length: rowCount }, (_, rowIndex) => (
-          <View key={rowIndex} className="h-[62px] flex-row items-center gap-3 px-4">
+          <View key={rowIndex} className="h-[66px] flex-row items-center gap-3 px-4">
             <View className="size-10 rounded-full bg-fill-strong" />
             <View className="flex-1 gap-2">
               <View className="h-3.5 w-2/5 rounded-full bg-fill-strong" />

@@ -19,7 +19,7 @@ export function AdminDeviceRow({
       device={device}
       title={title}
       isWarning={device.unusual}
-      trailing={device.unusual ? <Badge tone="warning" label={t('devices.unusual')} /> : undefined}
+      badge={device.unusual && <Badge tone="warning" label={t('devices.unusual')} />}
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
     />
   );

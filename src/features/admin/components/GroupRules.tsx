@@ -84,7 +84,7 @@ export function GroupRules({ group, onChange }: GroupRulesProps): ReactElement {
           title={t('retention.title')}
           subtitle={t('retention.hint')}
           leading={<IconTile icon="hourglass-outline" />}
-          trailing={
+          detail={
             <Text variant="bodyStrong" color="primary">
               {retentionDays === null
                 ? t('retention.off')

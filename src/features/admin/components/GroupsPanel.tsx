@@ -16,25 +16,25 @@ export function GroupsPanel(): ReactElement {
     key: group.id,
     content: <GroupRow group={group} />,
   }));
+  const emptyState = (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('groups.emptyTitle')}
+      message={t('groups.emptyMessage')}
+      action={
+        <Button
+          variant="tinted"
+          label={t('groups.createFirst')}
+          onPress={() => navigation.navigate('NewGroup')}
+        />
+      }
+    />
+  );
+
   return (
-    <QueryContent queries={[groupsQuery]}>
+    <QueryContent queries={[groupsQuery]} emptyState={rows.length === 0 && emptyState}>
       <CardList
         sections={[{ key: 'groups', title: t('groups.list', { count: rows.length }), rows }]}
-        emptyState={
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('groups.emptyTitle')}
-            message={t('groups.emptyMessage')}
-            action={
-              <Button
-                isCompact
-                variant="secondary"
-                label={t('groups.createFirst')}
-                onPress={() => navigation.navigate('NewGroup')}
-              />
-            }
-          />
-        }
       />
     </QueryContent>
   );

@@ -53,8 +53,7 @@ export function MembersPanel(): ReactElement {
       message={t('members.aloneMessage')}
       action={
         <Button
-          isCompact
-          variant="secondary"
+          variant="tinted"
           label={t('members.inviteFirst')}
           onPress={() => navigation.navigate('NewInvitation')}
         />

@@ -4,21 +4,32 @@ import { View } from 'react-native';
 
 import { EmptyState, SearchField } from '@shared/components';
 
-const MIN_FILTERED_ITEM_COUNT = 12;
+export const MIN_FILTERED_ITEM_COUNT = 12;
 
 interface NameFilterProps {
   itemCount: number;
+  autoFocus?: boolean;
   value: string;
   onChange: (value: string) => void;
 }
 
 /** A search field above a list of people. A short list has none. */
-export function NameFilter({ itemCount, value, onChange }: NameFilterProps): ReactElement | null {
+export function NameFilter({
+  itemCount,
+  autoFocus,
+  value,
+  onChange,
+}: NameFilterProps): ReactElement | null {
   const { t } = useTranslation('admin');
   if (itemCount < MIN_FILTERED_ITEM_COUNT && value === '') return null;
   return (
     <View className="px-5 pb-4">
-      <SearchField label={t('filter.label')} value={value} onChangeText={onChange} />
+      <SearchField
+        autoFocus={autoFocus}
+        label={t('filter.label')}
+        value={value}
+        onChangeText={onChange}
+      />
     </View>
   );
 }

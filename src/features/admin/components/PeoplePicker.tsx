@@ -12,8 +12,6 @@ interface PeoplePickerProps {
   users: User[];
   selectedIds: string[];
   onChange: (selectedIds: string[]) => void;
-  /** Shown when `users` is empty. */
-  emptyState?: ReactElement;
 }
 
 export function PeoplePicker({
@@ -21,7 +19,6 @@ export function PeoplePicker({
   users,
   selectedIds,
   onChange,
-  emptyState,
 }: PeoplePickerProps): ReactElement {
   const [filterText, setFilterText] = useState('');
   const rows = filterByText(users, filterText, user => user.displayName).map(user => ({
@@ -42,7 +39,7 @@ export function PeoplePicker({
       <NameFilter itemCount={users.length} value={filterText} onChange={setFilterText} />
       <CardList
         sections={[{ key: 'people', title, rows }]}
-        emptyState={users.length === 0 ? emptyState : <NoMatches />}
+        emptyState={users.length > 0 ? <NoMatches /> : null}
       />
     </>
   );

@@ -7,13 +7,17 @@ type QueryState = Pick<UseQueryResult, 'data' | 'error'> & { refetch: () => unkn
 
 interface QueryContentProps {
   queries: QueryState[];
+  /** Replaces `children`, centered like the error state. */
+  emptyState?: ReactElement | false;
   children?: ReactNode;
 }
 
 /** Renders `children` once every query has data, and the loading or error state before that. */
-export function QueryContent({ queries, children }: QueryContentProps): ReactElement {
+export function QueryContent({ queries, emptyState, children }: QueryContentProps): ReactElement {
   const unloadedQueries = queries.filter(query => query.data === undefined);
-  if (unloadedQueries.length === 0) return <>{children}</>;
+  if (unloadedQueries.length === 0) {
+    return emptyState ? <ScrollContent>{emptyState}</ScrollContent> : <>{children}</>;
+  }
   const error = unloadedQueries.find(query => query.error)?.error;
   return (
     <ScrollContent>

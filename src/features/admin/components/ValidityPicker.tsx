@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Chip, IconButton, Section, Text } from '@shared/components';
+import { IconButton, Section, SegmentedControl, Text } from '@shared/components';
 
 import { DEFAULT_VALIDITY_DAYS } from '../services/invitationText';
 
@@ -20,10 +20,10 @@ export function ValidityPicker({ dayCount, onChange }: ValidityPickerProps): Rea
   const { t } = useTranslation(['admin', 'common']);
   return (
     <Section title={t('newInvitation.validity')}>
-      <Card className="gap-2 p-3">
+      <View className="gap-3 pb-2">
         <View className="flex-row items-center gap-2">
           <IconButton
-            variant="filled"
+            variant="tinted"
             icon="remove"
             label={t('newInvitation.shorter')}
             isDisabled={dayCount <= MIN_DAYS}
@@ -33,30 +33,23 @@ export function ValidityPicker({ dayCount, onChange }: ValidityPickerProps): Rea
             {t('common:dayCount', { count: dayCount })}
           </Text>
           <IconButton
-            variant="filled"
+            variant="tinted"
             icon="add"
             label={t('newInvitation.longer')}
             isDisabled={dayCount >= MAX_DAYS}
             onPress={() => onChange(dayCount + 1)}
           />
         </View>
-        <View
-          role="radiogroup"
-          aria-label={t('newInvitation.validity')}
-          className="flex-row flex-wrap"
-        >
-          {PRESET_DAYS.map(count => (
-            <Chip
-              key={count}
-              role="radio"
-              label={t('common:dayCount', { count })}
-              isSelected={count === dayCount}
-              onPress={() => onChange(count)}
-              className="grow"
-            />
-          ))}
-        </View>
-      </Card>
+        <SegmentedControl
+          label={t('newInvitation.validity')}
+          segments={PRESET_DAYS.map(count => ({
+            value: String(count),
+            label: t('common:dayCount', { count }),
+          }))}
+          value={String(dayCount)}
+          onChange={value => onChange(Number(value))}
+        />
+      </View>
     </Section>
   );
 }

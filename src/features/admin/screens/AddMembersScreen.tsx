@@ -42,47 +42,46 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<'AddMembers'
     });
   }
 
+  const emptyState = (
+    <EmptyState
+      icon="people-outline"
+      title={t('addMembers.emptyTitle')}
+      message={t('addMembers.emptyMessage')}
+      action={
+        <Button
+          variant="tinted"
+          label={t('members.inviteFirst')}
+          onPress={() => navigation.replace('NewInvitation', { groupId })}
+        />
+      }
+    />
+  );
+
   return (
     <AdminPage
       title={t('addMembers.title')}
       action={
-        <Button
-          isCompact
-          label={count === 0 ? t('addMembers.submit') : t('addMembers.submitCount', { count })}
-          isDisabled={count === 0}
-          isLoading={addition.isPending}
-          onPress={submitSelection}
-          className="mr-2"
-        />
+        candidates.length > 0 && (
+          <Button
+            isInHeader
+            label={count === 0 ? t('addMembers.submit') : t('addMembers.submitCount', { count })}
+            isDisabled={count === 0}
+            isLoading={addition.isPending}
+            onPress={submitSelection}
+            className="mr-2"
+          />
+        )
       }
     >
-      <QueryContent queries={[usersQuery, groupsQuery]}>
-        {candidates.length > 0 && (
-          <View className="gap-3 px-5 pb-4 pt-1">
-            <Notice icon="eye-outline" message={t('addMembers.historyNote')} />
-            {addition.error && <ErrorText message={getErrorText(addition.error)} />}
-          </View>
-        )}
-        <PeoplePicker
-          users={candidates}
-          selectedIds={selectedIds}
-          onChange={setSelectedIds}
-          emptyState={
-            <EmptyState
-              icon="people-outline"
-              title={t('addMembers.emptyTitle')}
-              message={t('addMembers.emptyMessage')}
-              action={
-                <Button
-                  isCompact
-                  variant="secondary"
-                  label={t('members.inviteFirst')}
-                  onPress={() => navigation.replace('NewInvitation', { groupId })}
-                />
-              }
-            />
-          }
-        />
+      <QueryContent
+        queries={[usersQuery, groupsQuery]}
+        emptyState={candidates.length === 0 && emptyState}
+      >
+        <View className="gap-3 px-5 pb-4 pt-1">
+          <Notice icon="eye-outline" message={t('addMembers.historyNote')} />
+          {addition.error && <ErrorText message={getErrorText(addition.error)} />}
+        </View>
+        <PeoplePicker users={candidates} selectedIds={selectedIds} onChange={setSelectedIds} />
       </QueryContent>
     </AdminPage>
   );

@@ -29,7 +29,7 @@ export function AdminScreen(): ReactElement {
     <View className="shrink flex-row items-center gap-2">
       {panel === 'members' && (
         <Button
-          isCompact
+          isInHeader
           icon="person-add"
           label={t('members.invite')}
           onPress={() => navigation.navigate('NewInvitation')}
@@ -38,7 +38,7 @@ export function AdminScreen(): ReactElement {
       )}
       {panel === 'groups' && (
         <Button
-          isCompact
+          isInHeader
           icon="add"
           label={t('groups.new')}
           onPress={() => navigation.navigate('NewGroup')}

@@ -25,20 +25,21 @@ export function AuditLogScreen(): ReactElement {
       })),
     }),
   );
+  const emptyState = (
+    <EmptyState
+      icon="time-outline"
+      title={t('audit.emptyTitle')}
+      message={t('audit.emptyMessage')}
+    />
+  );
+
   return (
     <AdminPage title={t('audit.title')}>
-      <QueryContent queries={[auditQuery]}>
+      <QueryContent queries={[auditQuery]} emptyState={entries.length === 0 && emptyState}>
         <CardList
           sections={sections}
           onEndReached={() => loadNextPage(auditQuery)}
           footer={<PageFooter query={auditQuery} />}
-          emptyState={
-            <EmptyState
-              icon="time-outline"
-              title={t('audit.emptyTitle')}
-              message={t('audit.emptyMessage')}
-            />
-          }
         />
       </QueryContent>
     </AdminPage>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AdminGroup, GroupMember } from '@shared/api';
-import { ActionRow, Card, CardList } from '@shared/components';
+import { ActionRow, Card, CardList, IconButton } from '@shared/components';
 import { type ScreenProps, useAppNavigation } from '@shared/navigation';
 import { useCurrentUser } from '@shared/session';
 
@@ -14,17 +14,22 @@ import { type ConfirmableRequest, ConfirmRequestSheet } from '../components/Conf
 import { GroupPage } from '../components/GroupPage';
 import { GroupRules } from '../components/GroupRules';
 import { MemberPermissionsRow, PermissionHeadings } from '../components/MemberPermissionsRow';
-import { NameFilter, NoMatches } from '../components/NameFilter';
+import { MIN_FILTERED_ITEM_COUNT, NameFilter, NoMatches } from '../components/NameFilter';
 import { Note } from '../components/Note';
 
-function GroupSettings({ savedGroup }: { savedGroup: AdminGroup }): ReactElement {
+interface GroupSettingsProps {
+  savedGroup: AdminGroup;
+  /** Shows only the members, under a search field. */
+  isFiltering: boolean;
+}
+
+function GroupSettings({ savedGroup, isFiltering }: GroupSettingsProps): ReactElement {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const currentUser = useCurrentUser();
   const { group, submitChange } = useGroupChanges(savedGroup);
   const [filterText, setFilterText] = useState('');
   const [request, setRequest] = useState<ConfirmableRequest | null>(null);
-  const isFiltering = filterText.trim() !== '';
   const hasPostColumn = group.postingPolicy === 'selected';
 
   function confirmRemoval({ userId, displayName: name }: GroupMember): void {
@@ -86,7 +91,14 @@ function GroupSettings({ savedGroup }: { savedGroup: AdminGroup }): ReactElement
 
   return (
     <>
-      <NameFilter itemCount={group.members.length} value={filterText} onChange={setFilterText} />
+      {isFiltering && (
+        <NameFilter
+          autoFocus
+          itemCount={group.members.length}
+          value={filterText}
+          onChange={setFilterText}
+        />
+      )}
       <CardList
         hasStickyLabels
         header={
@@ -113,9 +125,25 @@ function GroupSettings({ savedGroup }: { savedGroup: AdminGroup }): ReactElement
 
 export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactElement {
   const { t } = useTranslation('admin');
+  const [isFiltering, setIsFiltering] = useState(false);
   return (
-    <GroupPage title={t('group.title')} groupId={route.params.groupId}>
-      {group => <GroupSettings savedGroup={group} />}
+    <GroupPage
+      title={t('group.title')}
+      groupId={route.params.groupId}
+      renderAction={group =>
+        (isFiltering || group.members.length >= MIN_FILTERED_ITEM_COUNT) && (
+          <IconButton
+            icon={isFiltering ? 'close' : 'search-outline'}
+            label={t(isFiltering ? 'filter.close' : 'filter.label')}
+            onPress={() => setIsFiltering(!isFiltering)}
+          />
+        )
+      }
+    >
+      {group => (
+        // The key clears the search text and the scroll offset.
+        <GroupSettings key={String(isFiltering)} savedGroup={group} isFiltering={isFiltering} />
+      )}
     </GroupPage>
   );
 }

@@ -42,7 +42,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
       title={t('groups.new')}
       action={
         <Button
-          isCompact
+          isInHeader
           label={t('newGroup.submit')}
           isLoading={creation.isPending}
           onPress={handleSubmit(({ name }) => creation.mutate({ name, memberIds }))}
@@ -55,7 +55,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
           control={control}
           name="name"
           label={t('newGroup.name')}
-          hint={t('newGroup.hint')}
+          placeholder={t('newGroup.namePlaceholder')}
           autoCapitalize="words"
           returnKeyType="done"
         />
@@ -63,7 +63,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
       </View>
       <QueryContent queries={[usersQuery]}>
         <PeoplePicker
-          title={t('newGroup.people', { count: memberIds.length + 1 })}
+          title={t('newGroup.people', { count: memberIds.length })}
           users={candidates}
           selectedIds={memberIds}
           onChange={setMemberIds}

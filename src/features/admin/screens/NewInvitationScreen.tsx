@@ -81,7 +81,7 @@ export function NewInvitationScreen({ route }: ScreenProps<'NewInvitation'>): Re
           )}
         />
       </FormContent>
-      <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
+      <View className="gap-2 rounded-t-sheet bg-card px-5 pt-4" style={{ paddingBottom }}>
         {form.errorMessage !== undefined && <ErrorText message={form.errorMessage} />}
         <Button
           label={t('newInvitation.submit')}

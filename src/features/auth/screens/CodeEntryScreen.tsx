@@ -35,7 +35,12 @@ function SignInLock({ lockSeconds }: { lockSeconds: number }): ReactElement {
       message={t('code.lockedMessage')}
       action={
         <View role="timer" className="items-center rounded-full bg-fill px-6 py-3">
-          <Text variant="bodyStrong" style={{ fontVariant: ['tabular-nums'] }}>
+          <Text
+            variant="bodyStrong"
+            color="textSecondary"
+            className="text-center"
+            style={{ fontVariant: ['tabular-nums'] }}
+          >
             {t('code.unlocksIn', { time: formatCountdown(lockSeconds) })}
           </Text>
         </View>
@@ -102,7 +107,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           <Button label={t('common:actions.retry')} onPress={entry.retryVerification} />
         )}
         <Button
-          variant="secondary"
+          variant="tinted"
           label={
             isResendLocked
               ? t('code.resendIn', { time: formatCountdown(entry.resendSeconds) })

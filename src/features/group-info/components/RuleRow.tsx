@@ -8,7 +8,7 @@ import type { RuleDescription } from '../services/describeRules';
 /** Unlike a `ListRow`, never truncates its sentence. */
 export function RuleRow({ icon, title, subtitle }: RuleDescription): ReactElement {
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-2.5">
+    <View accessible className="flex-row items-center gap-3 px-4 py-3">
       <IconTile icon={icon} tone="neutral" />
       <View className="flex-1">
         <Text>{title}</Text>

@@ -39,7 +39,7 @@ export function LocationConsentScreen(): ReactElement {
               {t('consent.message')}
             </Text>
           </View>
-          <Card className="py-1">
+          <Card>
             {facts.map(({ name, icon }) => (
               <ListRow
                 key={name}

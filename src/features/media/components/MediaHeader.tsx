@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton, Text } from '@shared/components';
 import { useAppNavigation } from '@shared/navigation';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
 interface MediaHeaderProps {
   title: string;
@@ -23,10 +24,20 @@ export function MediaHeader({ title, subtitle, trailing }: MediaHeaderProps): Re
         onPress={() => navigation.goBack()}
       />
       <View className="flex-1">
-        <Text role="heading" variant="rowTitle" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="rowTitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={1}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color="textSecondary"
+          numberOfLines={1}
+        >
           {subtitle}
         </Text>
       </View>

@@ -10,6 +10,7 @@ import {
   Notice,
   Screen,
   ScreenHeader,
+  ScrollContent,
   SegmentedControl,
 } from '@shared/components';
 import { type ScreenProps, useCloseScreen } from '@shared/navigation';
@@ -37,13 +38,18 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>): ReactElement {
     if (query.isPending) {
       return <View className="px-5">{isVisual ? <GridSkeleton /> : <ListSkeleton />}</View>;
     }
-    if (isPartial) return <ErrorState error={query.error} onRetry={query.refetch} />;
     return (
-      <EmptyState
-        icon={isVisual ? 'images-outline' : 'document-text-outline'}
-        title={t(`gallery.empty.${section}.title`)}
-        message={t(`gallery.empty.${section}.message`)}
-      />
+      <ScrollContent>
+        {isPartial ? (
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        ) : (
+          <EmptyState
+            icon={isVisual ? 'images-outline' : 'document-text-outline'}
+            title={t(`gallery.empty.${section}.title`)}
+            message={t(`gallery.empty.${section}.message`)}
+          />
+        )}
+      </ScrollContent>
     );
   }
 

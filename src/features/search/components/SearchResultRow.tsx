@@ -47,8 +47,8 @@ export function SearchResultRow({
     >
       <Avatar id={message.senderId} name={message.senderName} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="secondaryStrong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="secondaryStrong" numberOfLines={1} className="shrink grow">
             {isInsideGroup ? sender : t('senderInGroup', { sender, group: group.name })}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -78,7 +78,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   return (
     <Screen>
       <ScreenHeader>
-        <View className="py-1.5 pr-2">
+        <View className="py-1 pr-2">
           <SearchField
             autoFocus
             label={group ? t('labelInGroup', { group: group.name }) : t('label')}
@@ -90,6 +90,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
       </ScreenHeader>
       {/* The key starts each query's results at the top. */}
       <CardList
+        header={<View className="h-2" />}
         key={search.matchedText}
         sections={[{ key: 'results', rows }]}
         onEndReached={() => loadNextPage(search.query)}

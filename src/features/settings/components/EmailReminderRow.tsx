@@ -39,7 +39,7 @@ export function EmailReminderRow(): ReactElement {
         }
       />
       {operatingSystem === 'ios' && hasEmail && !isOn && (
-        <View className="px-4 pb-3">
+        <View className="px-4 pb-4">
           <Notice icon="bulb-outline" message={t('reminder.suggested')} />
         </View>
       )}

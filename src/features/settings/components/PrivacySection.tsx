@@ -13,7 +13,7 @@ export function PrivacySection(): ReactElement {
   const devices = useMyDevices().data;
   return (
     <Section title={t('privacy')}>
-      <Card className="py-1">
+      <Card>
         <ListRow
           title={t('devices.title')}
           subtitle={devices ? t('devices.count', { count: devices.length }) : t('devices.summary')}

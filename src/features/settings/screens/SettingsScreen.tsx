@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
         <AppearanceSection />
         <PrivacySection />
         <Section title={t('notifications')}>
-          <Card className="py-1">
+          <Card>
             <NotificationSettings />
             <EmailReminderRow />
           </Card>

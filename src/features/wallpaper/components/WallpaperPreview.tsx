@@ -23,7 +23,7 @@ export function WallpaperPreview({ wallpaper }: { wallpaper: Wallpaper }): React
           {t('common:dates.today')}
         </Text>
       </View>
-      <View className="max-w-[85%] self-start rounded-card rounded-bl-md bg-bubble-other px-3.5 py-2.5">
+      <View className="max-w-[85%] self-start rounded-card rounded-tl-md bg-bubble-other px-3.5 py-2.5">
         <Text>{t('preview.incoming')}</Text>
       </View>
       <View className="max-w-[85%] self-end rounded-card rounded-br-md bg-bubble-own px-3.5 py-2.5">

@@ -31,7 +31,7 @@ export function WallpaperScreen({ route }: ScreenProps<'Wallpaper'>): ReactEleme
         </Section>
         {!isDefault && !editor.wallpaper.isInherited && (
           <Button
-            variant="secondary"
+            variant="tinted"
             label={t('useDefault')}
             onPress={() => editor.selectPreset(null)}
           />
