@@ -44,6 +44,13 @@ seededScene('members', async ({ family, openApp, capture }) => {
   await captureSheet(page, capture, 'member-deactivate');
   await getButton(page, 'Back').click();
 
+  await scrollUntilVisible(page, getButton(page, /^Victor/));
+  await capture(page, 'members-end');
+  await getButton(page, /^Victor/).click();
+  await expect(getButton(page, 'Reactivate')).toBeVisible();
+  await capture(page, 'member-deactivated');
+  await getButton(page, 'Back').click();
+
   await getButton(page, 'Audit log').click();
   await expect(getVisibleText(page, /^Elena Moreno /).first()).toBeVisible();
   await capture(page, 'audit-log');
@@ -55,6 +62,8 @@ seededScene('invitation', async ({ family, openApp, capture }) => {
   await getButton(page, 'Invite').click();
   await page.getByRole('checkbox', { name: 'Sunday Family' }).click();
   await capture(page, 'invitation-form');
+  await page.getByRole('radio', { name: '30 days' }).scrollIntoViewIfNeeded();
+  await capture(page, 'invitation-form-end');
 
   await submitNewInvitation(page, 'Inês', family.theo.contact);
   await expect(getVisibleText(page, 'already uses')).toBeVisible();
@@ -153,12 +162,23 @@ scene('loading, error and offline states', async ({ admin, openApp, capture }) =
 
   await page.context().setOffline(true);
   await openAdminPanel(page, 'Devices');
+  await expect(page.getByRole('status')).toBeVisible();
   await capture(page, 'offline');
   await getButton(page, /^Pixel 9/).click();
   await getButton(page, 'Revoke').click();
   await getButton(page.getByRole('dialog'), 'Revoke').click();
   await expect(getVisibleText(page, 'You’re offline')).toBeVisible();
   await captureSheet(page, capture, 'offline-request');
+});
+
+scene('refused change', async ({ admin, openApp, capture }) => {
+  await admin.createGroup('Family');
+  const page = await openApp(admin);
+  await openGroupSettings(page, 'Family');
+  await page.route('**/admin/groups/*', route => route.fulfill({ status: 503 }));
+  await page.getByRole('radio', { name: 'Admins' }).click();
+  await expect(getVisibleText(page, 'Not changed')).toBeInViewport();
+  await capture(page, 'error-toast');
 });
 
 scene('audit log, failed and empty', async ({ admin, openApp, capture }) => {
@@ -189,6 +209,14 @@ scene(
     await openAdminPanel(page, 'Members');
     await scrollUntilVisible(page, getButton(page, /^Maximiliana/));
     await capture(page, 'members-250');
+    await getButton(page, /^Maximiliana/).click();
+    await expect(getButton(page, 'Deactivate')).toBeVisible();
+    await capture(page, 'member-longest-name');
+    await getButton(page, 'Back').click();
+    await page.getByRole('searchbox').fill('Zoe');
+    await expect(getVisibleText(page, 'No one found')).toBeVisible();
+    await capture(page, 'members-no-match');
+
     await openAdminPanel(page, 'Devices');
     await expect(getButton(page, 'Looks fine')).toBeVisible();
     await capture(page, 'devices-longest-name');
@@ -196,5 +224,8 @@ scene(
     await capture(page, 'group-settings-250');
     await scrollUntilVisible(page, getButton(page, 'Delete group'));
     await capture(page, 'group-settings-250-end');
+    await getButton(page, 'Find someone').click();
+    await page.getByRole('searchbox').fill('Cousin 24');
+    await capture(page, 'group-settings-search');
   },
 );

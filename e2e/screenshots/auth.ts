@@ -60,6 +60,9 @@ scene('code entry', async ({ admin, server, openApp, capture }) => {
   await enterWrongCodes(page, code, 4);
   await expect(page.getByRole('timer')).toBeVisible();
   await capture(page, 'code-entry-locked');
+
+  await getButton(page, 'Back').click();
+  await capture(page, 'welcome-sign-in');
 });
 
 scene('location consent', async ({ admin, server, openApp, capture }) => {

@@ -33,4 +33,6 @@ scene('longest name and 250 members, offline', async ({ admin, openApp, capture 
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'Offline')).toBeVisible();
   await capture(page, 'longest-name-offline');
+  await scrollUntilVisible(page, getButton(page, 'Leave group'));
+  await capture(page, 'members-250');
 });

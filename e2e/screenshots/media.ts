@@ -1,5 +1,6 @@
 import { expect, getSeedAssetPath, scene, seededScene } from '../support';
-import { openChat, scrollMessages } from '../support/chat';
+import { scrollUntilVisible } from '../support/admin';
+import { openChat } from '../support/chat';
 import {
   createEncryptedPdf,
   createPdf,
@@ -71,8 +72,7 @@ scene('bubbles and documents', async ({ admin, createPerson, server, openApp, ca
 
   await theo.sendFile(group, VIDEO_PATH, VIDEO_FRAME);
   await admin.sendFile(group, getSeedAssetPath('cat.jpg'));
-  await expect(page.getByRole('button', { name: 'Photo from Elena' }).last()).toBeVisible();
-  await scrollMessages(page, 2000);
+  await scrollUntilVisible(page, page.getByRole('button', { name: 'Photo from Elena' }));
   await capture(page, 'pictures');
 
   await page.route('**/gallery?section=visual*', route => route.abort());

@@ -73,6 +73,17 @@ scene('my devices', async ({ admin, server, openApp, capture }) => {
   await capture(page, 'my-devices-sign-out');
 });
 
+scene('longest name, devices loading', async ({ createPerson, openApp, capture }) => {
+  const page = await openApp(await createPerson('Maximiliana Wolfeschlegelsteinhausen-Roy'));
+  await page.route('**/devices', () => undefined);
+  await openSettings(page);
+  await capture(page, 'settings-longest-name');
+
+  await page.getByRole('button', { name: /^My devices/ }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'my-devices-loading');
+});
+
 scene('my devices offline', async ({ admin, openApp, capture }) => {
   const page = await openApp(admin);
   await expect(page.getByText('No groups yet')).toBeVisible();

@@ -1,10 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { resolveProjectPath } from '../../dev/paths';
+import { listSeriousViolations, listSmallTargets } from './accessibility';
 import { test } from './fixtures';
+import { applyFontScaleLimits } from './fontScaleLimits';
 
 export const screenshotDirectory = resolveProjectPath('screenshots');
 export const colorSchemes = ['light', 'dark'] as const;
@@ -14,7 +15,7 @@ const maxFrameCount = 8;
 export interface SceneFixtures {
   /** What `capture` does: write screenshots, or assert that axe finds no serious violation. */
   sceneMode: 'screenshot' | 'accessibility';
-  /** Records the current state of `page` as `name`, in each colour scheme. */
+  /** Records `page` as `name` in each colour scheme, and asserts the size of its touch targets. */
   capture: (page: Page, name: string) => Promise<void>;
 }
 
@@ -29,22 +30,25 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return previousFrame;
 }
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`));
-}
-
 /** A test that brings the app into some states and calls `capture` for each. */
 export const scene = test.extend<SceneFixtures>({
   sceneMode: ['accessibility', { option: true }],
   reducedMotion: 'reduce',
 
-  capture: async ({ sceneMode }, use, testInfo) => {
+  // A phone has its fonts installed, whereas a browser that goes offline could not load one.
+  openApp: async ({ openApp }, use) => {
+    await use(async (person, options) => {
+      const page = await openApp(person, options);
+      await page.evaluate(() => Promise.all(Array.from(document.fonts, font => font.load())));
+      return page;
+    });
+  },
+
+  capture: async ({ sceneMode, textSizePercent }, use, testInfo) => {
     const feature = path.parse(testInfo.file).name;
     const directory = path.join(screenshotDirectory, feature, testInfo.project.name);
     await use(async (page, name) => {
+      if (textSizePercent > 100) await applyFontScaleLimits(page, textSizePercent);
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
         const screenshot = await takeStableScreenshot(page);
@@ -55,6 +59,7 @@ export const scene = test.extend<SceneFixtures>({
           await writeFile(path.join(directory, `${name}.${colorScheme}.png`), screenshot);
         }
       }
+      expect.soft(await listSmallTargets(page), `${name}, touch targets`).toEqual([]);
     });
   },
 });
