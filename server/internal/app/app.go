@@ -117,6 +117,7 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 	scheduler := jobs.NewScheduler(dependencies.Logger, []jobs.Periodic{
 		{Name: "delete idle sign-in states", Schedule: "@hourly", Run: authService.DeleteIdleStates},
 		{Name: "purge media", Schedule: "@daily", Run: mediaService.Purge},
+		{Name: "publish unconfirmed writes", Schedule: "@every 5s", Run: messageService.PublishUnconfirmedWrites},
 		{Name: "update search index", Schedule: "@every 30s", Run: searchService.UpdateIndex},
 		{Name: "send reminders", Schedule: "@every 5m", Run: reminderService.SendDueReminders},
 	})

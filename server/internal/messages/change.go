@@ -181,6 +181,7 @@ func (s *Service) applyChange(
 		return err
 	})
 	if err != nil {
+		s.recordIfUnconfirmed(unconfirmedWrite{groupID, messageID, frameType}, err)
 		return resolvedMessage{}, err
 	}
 	s.publishMessages(frameType, memberIDs, message)

@@ -41,6 +41,18 @@ func TestHistoryPagesAreOldestFirst(t *testing.T) {
 	}
 }
 
+func TestLargestHistoryPageReportsOlderMessages(t *testing.T) {
+	family := apptest.CreateFamily(t)
+	for range 201 {
+		family.Ana.SendText(family.GroupID, "hello")
+	}
+
+	page := family.Ben.GetPage(family.GroupID, "/messages?limit=200")
+
+	require.Len(t, page.Messages, 200)
+	require.True(t, page.HasMore)
+}
+
 func TestHistoryRefusesBothDirections(t *testing.T) {
 	family := apptest.CreateFamily(t)
 

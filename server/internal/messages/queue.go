@@ -20,13 +20,13 @@ const (
 
 // pendingSend is a validated message that is waiting for its commit.
 type pendingSend struct {
-	params  store.InsertMessageParams
-	mediaID *uuid.UUID
-	reply   func(api.Message, error)
+	// draft has no sequence, revision or sender name yet.
+	draft store.MessageDetail
+	reply func(api.Message, error)
 }
 
 // hasReferences reports whether the send can be rolled back, and so needs its own transaction.
-func (p pendingSend) hasReferences() bool { return p.params.ReplyToID != nil || p.mediaID != nil }
+func (p pendingSend) hasReferences() bool { return p.draft.ReplyToID != nil || p.draft.MediaID != nil }
 
 // sendQueue holds the pending sends of each group in arrival order. Those that arrive during one
 // commit share the next, so nothing waits on a timer.
@@ -40,8 +40,8 @@ type sendQueue struct {
 func (q *sendQueue) push(send pendingSend) (needsWriter bool) {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
-	sends, hasWriter := q.sendsByGroup[send.params.GroupID]
-	q.sendsByGroup[send.params.GroupID] = append(sends, send)
+	sends, hasWriter := q.sendsByGroup[send.draft.GroupID]
+	q.sendsByGroup[send.draft.GroupID] = append(sends, send)
 	return !hasWriter
 }
 

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
@@ -16,28 +15,27 @@ import (
 // insertWithReferences checks the quote and the media under the group's lock, and rolls the insert
 // back when either is refused.
 func (s *Service) insertWithReferences(ctx context.Context, send pendingSend) (result sendResult, memberIDs []uuid.UUID) {
-	params := send.params
+	draft := send.draft
 	var storageKey string
-	result.err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) (err error) {
-		queries := store.New(tx)
+	result.err = database.RunTransaction(ctx, s.pool, func(queries *store.Queries) (err error) {
 		var results []sendResult
-		if results, memberIDs = insertMessages(ctx, tx, []pendingSend{send}); results[0].err != nil {
+		if results, memberIDs = insertMessages(ctx, queries, []pendingSend{send}); results[0].err != nil {
 			return results[0].err
 		}
-		if params.ReplyToID != nil {
-			if _, err := GetSequence(ctx, queries, params.GroupID, *params.ReplyToID); err != nil {
+		if draft.ReplyToID != nil {
+			if _, err := GetSequence(ctx, queries, draft.GroupID, *draft.ReplyToID); err != nil {
 				return err
 			}
 		}
-		if send.mediaID != nil {
-			if storageKey, err = attachMedia(ctx, queries, params, *send.mediaID); err != nil {
+		if draft.MediaID != nil {
+			if storageKey, err = attachMedia(ctx, queries, draft); err != nil {
 				return err
 			}
 		}
-		result.message, err = loadMessage(ctx, queries, params.CreatedAt, params.ID)
+		result.message, err = loadMessage(ctx, queries, draft.CreatedAt, draft.ID)
 		return err
 	})
-	if result.err == nil && params.ViewOnce {
+	if result.err == nil && draft.ViewOnce {
 		s.files.RemoveThumbnail(storageKey)
 	}
 	return result, memberIDs
@@ -53,11 +51,10 @@ func GetSequence(ctx context.Context, queries *store.Queries, groupID, messageID
 	return sequence, err
 }
 
-func attachMedia(
-	ctx context.Context, queries *store.Queries, params store.InsertMessageParams, mediaID uuid.UUID,
-) (storageKey string, err error) {
+func attachMedia(ctx context.Context, queries *store.Queries, draft store.MessageDetail) (storageKey string, err error) {
+	mediaID := *draft.MediaID
 	upload, err := queries.GetAttachableMedia(ctx, store.GetAttachableMediaParams{
-		ID: mediaID, GroupID: params.GroupID, UploaderID: params.SenderID, Now: params.CreatedAt,
+		ID: mediaID, GroupID: draft.GroupID, UploaderID: draft.SenderID, Now: draft.CreatedAt,
 	})
 	switch {
 	case database.IsNoRows(err):
@@ -66,14 +63,14 @@ func attachMedia(
 		return "", fmt.Errorf("read media %s: %w", mediaID, err)
 	case !upload.KindAllowed:
 		return "", apperror.New(api.ErrorCodeMediaTypeForbidden, "allowedMedia of the group excludes %s", upload.Kind)
-	case upload.Kind != params.Kind:
-		return "", apperror.New(api.ErrorCodeInvalidRequest, "kind is %s, but media %s is %s", params.Kind, mediaID, upload.Kind)
+	case upload.Kind != draft.Kind:
+		return "", apperror.New(api.ErrorCodeInvalidRequest, "kind is %s, but media %s is %s", draft.Kind, mediaID, upload.Kind)
 	}
-	if err := queries.AttachMessageMedia(ctx, &mediaID, params.ID); err != nil {
+	if err := queries.AttachMessageMedia(ctx, &mediaID, draft.ID); err != nil {
 		return "", fmt.Errorf("attach media %s: %w", mediaID, err)
 	}
-	if params.ViewOnce {
-		if err := queries.PrepareViewOnceMessage(ctx, params.ID); err != nil {
+	if draft.ViewOnce {
+		if err := queries.PrepareViewOnceMessage(ctx, draft.ID); err != nil {
 			return "", fmt.Errorf("store view-once recipients: %w", err)
 		}
 	}

@@ -41,6 +41,8 @@ type Service struct {
 	writerSlots chan struct{}
 	// lastTypingTimes maps a device id to the time of its last accepted typing.start.
 	lastTypingTimes sync.Map
+	// unconfirmedWrites is a set of unconfirmedWrite.
+	unconfirmedWrites sync.Map
 	// groupMutexes is indexed by the last byte of a group's random id.
 	groupMutexes [256]sync.Mutex
 }

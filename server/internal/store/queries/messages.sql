@@ -1,37 +1,10 @@
--- name: InsertMessage :one
--- Runs between LockGroup and AdvanceGroupRevision. It returns no row for a non-member, and
--- sequence 0 for a repeated client_id or a sender who may not post.
-WITH sender AS (
-    SELECT users.display_name,
-        is_posting_allowed(groups.posting_policy, users.role, memberships.can_post) AS posting_allowed,
-        1 + greatest(groups.revision, (
-            SELECT messages.sequence FROM messages WHERE messages.group_id = @group_id ORDER BY messages.sequence DESC LIMIT 1
-        )) AS sequence
-    FROM memberships
-    JOIN groups ON groups.id = memberships.group_id
-    JOIN users ON users.id = memberships.user_id
-    WHERE memberships.group_id = @group_id AND memberships.user_id = @sender_id
-), inserted AS (
-    INSERT INTO messages (
-        id, group_id, sender_id, client_id, sequence, revision, kind, text, reply_to_id, view_once, created_at
-    )
-    SELECT @id, @group_id, @sender_id, @client_id, sender.sequence, sender.sequence, @kind,
-        sqlc.narg(text), sqlc.narg(reply_to_id), @view_once, @created_at
-    FROM sender WHERE sender.posting_allowed
-    ON CONFLICT (sender_id, client_id) DO NOTHING
-    RETURNING messages.sequence
-)
-SELECT coalesce((SELECT inserted.sequence FROM inserted), 0)::bigint AS sequence, sender.display_name AS sender_name
-FROM sender;
-
--- name: AdvanceGroupRevision :one
--- Returns the members, who receive the inserted messages.
-UPDATE groups
-SET revision = greatest(groups.revision, (
-    SELECT messages.sequence FROM messages WHERE messages.group_id = @id ORDER BY messages.sequence DESC LIMIT 1
-))
-WHERE groups.id = @id
-RETURNING ARRAY(SELECT memberships.user_id FROM memberships WHERE memberships.group_id = @id)::uuid[] AS member_ids;
+-- name: InsertMessages :one
+-- The migration that creates insert_messages describes it.
+SELECT sequences::bigint[], sender_names::text[], member_ids::uuid[]
+FROM insert_messages(
+    @group_id::uuid, @ids::uuid[], @sender_ids::uuid[], @client_ids::uuid[], @kinds::text[], @texts::text[],
+    @reply_to_ids::uuid[], @view_once_flags::boolean[], @creation_times::timestamptz[]
+);
 
 -- name: GetAttachableMedia :one
 SELECT media.kind, media.storage_key, (media.kind = ANY(groups.allowed_media))::boolean AS kind_allowed
@@ -116,7 +89,11 @@ SELECT id, group_id FROM messages WHERE sender_id = @sender_id AND client_id = @
 SELECT * FROM message_details WHERE id = ANY(@ids::uuid[]) ORDER BY created_at DESC, id DESC;
 
 -- name: ListMessagesBefore :many
-SELECT * FROM message_details WHERE group_id = @group_id AND sequence < @before_sequence
+-- 201 is the largest page plus one row. Without a constant limit, PostgreSQL plans every call anew.
+SELECT * FROM (
+    SELECT * FROM message_details WHERE group_id = @group_id AND sequence < @before_sequence
+    ORDER BY sequence DESC LIMIT 201
+) AS largest_page
 ORDER BY sequence DESC LIMIT @row_limit::integer;
 
 -- name: ListMessagesAfter :many
