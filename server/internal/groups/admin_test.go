@@ -10,6 +10,7 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/app/apptest"
+	"porchlight/server/internal/media/mediatest"
 )
 
 func TestCreateAppliesDefaultsAndAddsCreator(t *testing.T) {
@@ -120,6 +121,30 @@ func TestDeleteRemovesGroupAndNotifiesFormerMembers(t *testing.T) {
 
 	require.Equal(t, family.GroupID, apptest.ReadData[api.GroupReference](socket, "membership.changed").GroupID)
 	family.Ben.Get(apptest.FormatGroupPath(family.GroupID, "")).RequireError(404, "not_found")
+}
+
+// createDependentRows gives groupID one reaction, one view-once recipient and one search document.
+func createDependentRows(t *testing.T, family apptest.Family, groupID uuid.UUID) {
+	photo := family.Ana.UploadMedia(groupID, mediatest.NewJPEG(t, 8, 8))
+	family.Ben.SetReaction(family.Ana.SendMedia(photo, object{"viewOnce": true, "text": "caption"}), "👍")
+	family.Server.AdvanceClock(0)
+}
+
+func TestDeleteRemovesTheDependentRowsOfOnlyThatGroup(t *testing.T) {
+	family := apptest.CreateFamily(t)
+	deletedID, keptID := family.Ana.CreateGroup("Deleted", family.Ben), family.Ana.CreateGroup("Kept", family.Ben)
+	createDependentRows(t, family, deletedID)
+	createDependentRows(t, family, keptID)
+
+	family.Ana.Delete("/admin/groups/" + deletedID.String()).RequireStatus(204)
+
+	var remainingIDs []uuid.UUID
+	require.NoError(t, family.Server.Pool.QueryRow(t.Context(), `SELECT ARRAY(
+		SELECT message_id FROM reactions UNION ALL SELECT message_id FROM view_once_recipients
+		UNION ALL SELECT message_id FROM search_documents
+	)`).Scan(&remainingIDs))
+	keptMessageID := family.Ana.GetGroup(keptID).LastMessage.ID
+	require.Equal(t, []uuid.UUID{keptMessageID, keptMessageID, keptMessageID}, remainingIDs)
 }
 
 func TestSendsDuringGroupDeletionSucceedOrAreNotFound(t *testing.T) {

@@ -39,7 +39,16 @@ WHERE id = @id;
 SELECT storage_key FROM media WHERE group_id = @group_id;
 
 -- name: DeleteGroup :exec
-DELETE FROM groups WHERE id = @id;
+-- Memberships, media and messages cascade. The rows that refer to a message do not.
+WITH unindexed AS (
+    DELETE FROM search_documents WHERE search_documents.group_id = @id
+), without_reactions AS (
+    DELETE FROM reactions USING messages WHERE messages.id = reactions.message_id AND messages.group_id = @id
+), without_recipients AS (
+    DELETE FROM view_once_recipients USING messages
+    WHERE messages.id = view_once_recipients.message_id AND messages.group_id = @id
+)
+DELETE FROM groups WHERE groups.id = @id;
 
 -- name: ListMemberIDs :many
 SELECT user_id FROM memberships WHERE group_id = @group_id;
