@@ -2,7 +2,11 @@
 SELECT id, user_id, last_seen_at FROM devices WHERE token_hash = @token_hash AND revoked_at IS NULL;
 
 -- name: UpdateDeviceLastSeen :exec
-UPDATE devices SET last_seen_at = @last_seen_at WHERE id = @id AND last_seen_at < @last_seen_at;
+-- Run it as a transaction of its own: its commit does not wait for the disk. A database crash can
+-- lose the newest lastSeenAt, which the device's next request writes again.
+UPDATE devices SET last_seen_at = @last_seen_at
+FROM set_config('synchronous_commit', 'off', true)
+WHERE id = @id AND last_seen_at < @last_seen_at;
 
 -- name: IsActiveAdministrator :one
 SELECT EXISTS (SELECT FROM users WHERE id = @id AND role = 'admin' AND status = 'active');
