@@ -40,10 +40,22 @@ func TestAccessChangesAreListedNewestFirst(t *testing.T) {
 	admin.SetUserStatus(member.UserID, "active")
 
 	assert.Equal(t, []string{
-		"Ana user_reactivated Rui", "Ana user_deactivated Rui", "Ana user_demoted Rui", "Ana user_promoted Rui",
-		"Ana device_revoked Rui", "Ana device_reviewed Rui",
+		"Ana user_reactivated Rui", "Ana user_deactivated Rui", "Ana user_demoted Rui", "Ana device_revoked Rui",
+		"Ana user_promoted Rui", "Ana device_revoked Rui", "Ana device_reviewed Rui",
 		"Ana invitation_reissued Ines", "Ana invitation_revoked Ines", "Ana invitation_created Ines",
 	}, describeEntries(getPage(admin, "")))
+}
+
+func TestDeactivationRecordsEachDeviceThatItRevokes(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	admin, member := server.CreateAdmin("Ana"), server.CreateMember("Rui")
+	server.CreateDevice(member)
+
+	admin.SetUserStatus(member.UserID, "deactivated")
+
+	assert.Equal(t, []string{"Ana user_deactivated Rui", "Ana device_revoked Rui", "Ana device_revoked Rui"},
+		describeEntries(getPage(admin, "")))
 }
 
 func TestRefusedOrRepeatedChangeLeavesNoEntry(t *testing.T) {

@@ -46,7 +46,7 @@ func (s *Service) UpdateAccess(
 			return err
 		}
 		if api.UserStatus(user.Status) == api.UserStatusDeactivated {
-			if revokedDeviceIDs, err = s.revokeAccess(ctx, queries, user); err != nil {
+			if revokedDeviceIDs, err = s.revokeAccess(ctx, queries, caller, user); err != nil {
 				return err
 			}
 		}
@@ -113,8 +113,10 @@ func resolveStatus(
 	return api.UserStatusActive, nil
 }
 
-// revokeAccess revokes the user's code, sessions and the pending invitations for or from them.
-func (s *Service) revokeAccess(ctx context.Context, queries *store.Queries, user store.User) ([]uuid.UUID, error) {
+// revokeAccess revokes the user's code, devices and the pending invitations for or from them.
+func (s *Service) revokeAccess(
+	ctx context.Context, queries *store.Queries, caller session.Caller, user store.User,
+) (deviceIDs []uuid.UUID, err error) {
 	if err := queries.RevokeSignInCode(ctx, user.Contact); err != nil {
 		return nil, fmt.Errorf("revoke sign-in code of user %s: %w", user.ID, err)
 	}
@@ -124,9 +126,16 @@ func (s *Service) revokeAccess(ctx context.Context, queries *store.Queries, user
 	if err := queries.RevokeInvitationsFromUser(ctx, user.ID); err != nil {
 		return nil, fmt.Errorf("revoke invitations from user %s: %w", user.ID, err)
 	}
-	deviceIDs, err := queries.RevokeUserDevices(ctx, s.Clock.Now(), user.ID)
+	devices, err := queries.RevokeUserDevices(ctx, s.Clock.Now(), user.ID)
 	if err != nil {
 		return nil, fmt.Errorf("revoke devices of user %s: %w", user.ID, err)
+	}
+	for _, device := range devices {
+		deviceIDs = append(deviceIDs, device.ID)
+		entry := audit.Entry{Action: api.AuditActionDeviceRevoked, ActorID: &caller.UserID, SubjectID: &user.ID, Detail: device.Label}
+		if err := audit.Record(ctx, queries, s.Clock.Now(), entry); err != nil {
+			return nil, err
+		}
 	}
 	return deviceIDs, nil
 }

@@ -16,7 +16,7 @@ UPDATE devices SET revoked_at = @now::timestamptz, push_handle = NULL WHERE id =
 -- name: RevokeUserDevices :many
 UPDATE devices SET revoked_at = @now::timestamptz, push_handle = NULL
 WHERE user_id = @user_id AND revoked_at IS NULL
-RETURNING id;
+RETURNING id, label;
 
 -- name: UpdateDeviceFlag :exec
 UPDATE devices SET unusual_reason = @unusual_reason, unusual_distance_km = @unusual_distance_km WHERE id = @id;
