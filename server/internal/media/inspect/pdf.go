@@ -8,6 +8,7 @@ import (
 
 	"github.com/pdfcpu/pdfcpu/pkg/pdfcpu"
 	"github.com/pdfcpu/pdfcpu/pkg/pdfcpu/model"
+	"github.com/pdfcpu/pdfcpu/pkg/pdfcpu/types"
 )
 
 const (
@@ -72,7 +73,7 @@ func readPageCount(ctx context.Context, file io.ReadSeeker) (pageCount *int) {
 	configuration.Limits.MaxDecodeBytes = maxPDFDecodeBytes
 	configuration.Limits.MaxObjectStreamFirst = maxPDFIndexBytes
 	document, err := pdfcpu.Read(ctx, file, configuration)
-	if err != nil || document.Encrypt != nil || document.EnsurePageCount() != nil {
+	if err != nil || isEncrypted(document) || document.EnsurePageCount() != nil {
 		return nil
 	}
 	// Every page is an object, so a larger count is false.
@@ -80,4 +81,15 @@ func readPageCount(ctx context.Context, file io.ReadSeeker) (pageCount *int) {
 		return nil
 	}
 	return new(document.PageCount)
+}
+
+// isEncrypted also looks for the dictionary of the password security handler, because pdfcpu skips
+// the trailer that refers to it when it rebuilds a missing cross-reference table.
+func isEncrypted(document *model.Context) bool {
+	for _, entry := range document.Table {
+		if dictionary, ok := entry.Object.(types.Dict); ok && dictionary["Filter"] == types.Name("Standard") {
+			return true
+		}
+	}
+	return document.Encrypt != nil
 }

@@ -52,6 +52,14 @@ func TestCountPDFPagesReturnsNilForAnEncryptedDocument(t *testing.T) {
 	require.Nil(t, countPages(t, encrypted.Bytes()))
 }
 
+func TestCountPDFPagesReturnsNilForAnEncryptedDocumentWithoutACrossReferenceTable(t *testing.T) {
+	objects, _, _ := strings.Cut(string(mediatest.NewPDF(1)), "xref\n")
+	content := objects + "4 0 obj\n<< /Filter /Standard /V 1 /R 2 /O (owner) /U (user) /P -44 >>\nendobj\n" +
+		"trailer\n<< /Size 5 /Root 1 0 R /Encrypt 4 0 R >>\nstartxref\n0\n%%EOF\n"
+
+	require.Nil(t, countPages(t, []byte(content)))
+}
+
 func TestCountPDFPagesReturnsNilForAnUnusualDocument(t *testing.T) {
 	const catalog = "<< /Type /Catalog /Pages 2 0 R >>"
 	for name, content := range map[string][]byte{
