@@ -8,8 +8,8 @@ import (
 )
 
 // UploadMedia stores a photo, video or PDF.
-func (h *Handler) UploadMedia(ctx context.Context, request api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
-	return uploadResponse{handler: h, request: getRequest(ctx), caller: getCaller(ctx), parts: request.Body}, nil
+func (h *Handler) UploadMedia(ctx context.Context, _ api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
+	return uploadResponse{handler: h, request: getRequest(ctx), caller: getCaller(ctx)}, nil
 }
 
 // StreamMedia serves a file for viewing.

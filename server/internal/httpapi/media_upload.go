@@ -3,13 +3,8 @@ package httpapi
 import (
 	"errors"
 	"io"
-	"mime/multipart"
 	"net/http"
-	"os"
 	"strconv"
-	"time"
-
-	"github.com/google/uuid"
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
@@ -17,11 +12,8 @@ import (
 	"porchlight/server/internal/session"
 )
 
-const (
-	maxGroupIDBytes = 64
-	// maxUploadBytes allows 64 KiB for the boundaries, the part headers and the groupId.
-	maxUploadBytes = media.MaxFileBytes + media.MaxThumbnailBytes + 64<<10
-)
+// maxUploadBytes allows 64 KiB for the boundaries, the part headers and the groupId.
+const maxUploadBytes = media.MaxFileBytes + media.MaxThumbnailBytes + 64<<10
 
 // uploadResponse performs the upload when it is visited, because read deadlines need the
 // ResponseWriter.
@@ -29,15 +21,12 @@ type uploadResponse struct {
 	handler *Handler
 	request *http.Request
 	caller  session.Caller
-	parts   *multipart.Reader
 }
 
 func (u uploadResponse) VisitUploadMediaResponse(w http.ResponseWriter) error {
 	controller := http.NewResponseController(w)
-	if err := controller.SetReadDeadline(time.Now().Add(transferIdleTimeout)); err != nil {
-		return err
-	}
-	uploaded, err := u.storeUpload(uploadForm{parts: u.parts, connection: controller})
+	body := idleTimeoutReader{reader: u.request.Body, connection: controller}
+	uploaded, err := u.storeUpload(newUploadForm(u.request.Header.Get("Content-Type"), body))
 	if err == nil {
 		return api.UploadMedia201JSONResponse(uploaded).VisitUploadMediaResponse(w)
 	}
@@ -52,7 +41,7 @@ func (u uploadResponse) VisitUploadMediaResponse(w http.ResponseWriter) error {
 	u.handler.writeError(&singleWriteResponse{ResponseWriter: w}, u.request, err)
 	if controller.Flush() == nil && !errors.Is(err, errUploadStalled) {
 		// An error means that the client has stopped sending.
-		_, _ = io.CopyN(io.Discard, idleTimeoutReader{reader: u.request.Body, connection: controller}, maxUploadBytes)
+		_, _ = io.CopyN(io.Discard, body, maxUploadBytes)
 	}
 	return nil
 }
@@ -81,83 +70,4 @@ func (w *singleWriteResponse) Write(body []byte) (int, error) {
 	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
 	w.ResponseWriter.WriteHeader(w.status)
 	return w.ResponseWriter.Write(body)
-}
-
-// errUploadStalled is a 503, so that the app retries the upload.
-var errUploadStalled = apperror.New(api.ErrorCodeServiceUnavailable, "upload made no progress for %s", transferIdleTimeout)
-
-// uploadForm reads the parts groupId, thumbnail and file in that order, and skips any other part.
-type uploadForm struct {
-	parts      *multipart.Reader
-	connection connectionDeadlines
-}
-
-func (f uploadForm) readGroupID() (uuid.UUID, error) {
-	for {
-		part, err := f.parts.NextPart()
-		if err != nil {
-			return uuid.Nil, describePartError("groupId", err)
-		}
-		switch part.FormName() {
-		case "file", "thumbnail":
-			return uuid.Nil, apperror.New(api.ErrorCodeInvalidRequest, "part groupId must precede part %s", part.FormName())
-		case "groupId":
-			value, err := io.ReadAll(io.LimitReader(f.openPart(part), maxGroupIDBytes))
-			if err != nil {
-				return uuid.Nil, err
-			}
-			groupID, err := uuid.ParseBytes(value)
-			if err != nil {
-				return uuid.Nil, apperror.New(api.ErrorCodeInvalidRequest, "groupId must be a UUID")
-			}
-			return groupID, nil
-		}
-	}
-}
-
-func (f uploadForm) openFile() (media.UploadedFile, error) {
-	var thumbnail []byte
-	for {
-		part, err := f.parts.NextPart()
-		if err != nil {
-			return media.UploadedFile{}, describePartError("file", err)
-		}
-		switch part.FormName() {
-		case "file":
-			return media.UploadedFile{Name: part.FileName(), Content: f.openPart(part), Thumbnail: thumbnail}, nil
-		case "thumbnail":
-			if thumbnail, err = io.ReadAll(io.LimitReader(f.openPart(part), media.MaxThumbnailBytes+1)); err != nil {
-				return media.UploadedFile{}, err
-			}
-			if len(thumbnail) > media.MaxThumbnailBytes {
-				return media.UploadedFile{}, apperror.New(api.ErrorCodeMediaTooLarge,
-					"thumbnail exceeds the limit of %d bytes", media.MaxThumbnailBytes)
-			}
-		}
-	}
-}
-
-func (f uploadForm) openPart(part *multipart.Part) io.Reader {
-	return partReader{name: part.FormName(), reader: idleTimeoutReader{reader: part, connection: f.connection}}
-}
-
-// partReader reports a failed read as a refusal, which tells it apart from a failed write to disk.
-type partReader struct {
-	name   string
-	reader io.Reader
-}
-
-func (r partReader) Read(buffer []byte) (int, error) {
-	count, err := r.reader.Read(buffer)
-	if err != nil && !errors.Is(err, io.EOF) {
-		return count, describePartError(r.name, err)
-	}
-	return count, err
-}
-
-func describePartError(name string, err error) error {
-	if errors.Is(err, os.ErrDeadlineExceeded) {
-		return errUploadStalled
-	}
-	return apperror.New(api.ErrorCodeInvalidRequest, "part %s is missing or incomplete: %v", name, err)
 }
