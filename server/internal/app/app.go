@@ -84,8 +84,8 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 	}
 	messageService := messages.NewService(pool, dependencies.Clock, hub, files, dependencies.Config.MessagesPerMinute)
 	mediaService := media.NewService(pool, dependencies.Clock, files, messageService)
-	searchService := search.NewService(pool, dependencies.Clock)
-	reminderService := reminders.NewService(pool, dependencies.Clock, dependencies.Mail)
+	searchService := &search.Service{Pool: pool, Clock: dependencies.Clock}
+	reminderService := &reminders.Service{Pool: pool, Clock: dependencies.Clock, Mail: dependencies.Mail}
 
 	handler, err := httpapi.NewHTTPHandler(&httpapi.Handler{
 		Config:        dependencies.Config,
@@ -97,7 +97,7 @@ func New(pool *pgxpool.Pool, dependencies Dependencies) (*App, error) {
 		Devices:       deviceService,
 		Invitations:   invitationService,
 		Users:         userService,
-		Groups:        groups.NewService(pool, dependencies.Clock, hub, files),
+		Groups:        &groups.Service{Pool: pool, Clock: dependencies.Clock, Hub: hub, Files: files},
 		Media:         mediaService,
 		Messages:      messageService,
 		Search:        searchService,

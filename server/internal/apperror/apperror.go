@@ -23,6 +23,14 @@ func New(code api.ErrorCode, format string, arguments ...any) *Error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, arguments...)}
 }
 
+// NewRetryable returns a refusal with status 429.
+func NewRetryable(code api.ErrorCode, retryAfter time.Duration, format string, arguments ...any) *Error {
+	return &Error{Code: code, Message: fmt.Sprintf(format, arguments...), RetryAfter: retryAfter}
+}
+
+// RetryAfterSeconds returns RetryAfter rounded up to whole seconds.
+func (e *Error) RetryAfterSeconds() int { return int((e.RetryAfter + time.Second - 1) / time.Second) }
+
 func (e *Error) Error() string { return string(e.Code) + ": " + e.Message }
 
 // HTTPStatus returns the status of the refusal's code.

@@ -7,7 +7,6 @@ import (
 	"net"
 	"net/http"
 	"strings"
-	"time"
 
 	"github.com/jackc/pgx/v5/pgconn"
 
@@ -22,14 +21,6 @@ const (
 	sqlClassResources            = "53"
 	sqlClassOperatorIntervention = "57"
 )
-
-// NewRetryable returns a refusal with status 429.
-func NewRetryable(code api.ErrorCode, retryAfter time.Duration, message string) *Error {
-	return &Error{Code: code, Message: message, RetryAfter: retryAfter}
-}
-
-// RetryAfterSeconds returns RetryAfter rounded up to whole seconds.
-func (e *Error) RetryAfterSeconds() int { return int((e.RetryAfter + time.Second - 1) / time.Second) }
 
 // Classify converts any error to the one that the caller sees. The details of an internal failure
 // stay out of the result.

@@ -67,7 +67,7 @@ func (s *signInState) save(ctx context.Context, queries *store.Queries) error {
 func (s *signInState) countRequest() error {
 	if len(s.UnusedRequestTimes) >= maxUnusedCodes {
 		return apperror.NewRetryable(api.ErrorCodeCodeLimitReached, s.UnusedRequestTimes[0].Add(unusedCodeWindow).Sub(s.now),
-			fmt.Sprintf("contact has %d unused codes within 24 hours", maxUnusedCodes))
+			"contact has %d unused codes within 24 hours", maxUnusedCodes)
 	}
 	if s.RequestID != nil && len(s.UnusedRequestTimes) > 0 {
 		lastRequestTime := s.UnusedRequestTimes[len(s.UnusedRequestTimes)-1]
@@ -120,8 +120,7 @@ func (s *signInState) recordFailure() *apperror.Error {
 }
 
 func newLockoutError(remaining time.Duration) *apperror.Error {
-	return apperror.NewRetryable(api.ErrorCodeSignInLocked, remaining,
-		fmt.Sprintf("sign-in is locked after %d wrong codes", maxFailureCount))
+	return apperror.NewRetryable(api.ErrorCodeSignInLocked, remaining, "sign-in is locked after %d wrong codes", maxFailureCount)
 }
 
 func hashCode(requestID uuid.UUID, code string) []byte {

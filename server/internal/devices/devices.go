@@ -75,7 +75,7 @@ func (s *Service) Review(ctx context.Context, caller session.Caller, deviceID uu
 
 // PublishChange announces a committed change to the devices of userID.
 func (s *Service) PublishChange(ctx context.Context, userID uuid.UUID) {
-	s.Hub.Publish([]uuid.UUID{userID}, realtime.Signal(api.SignalFrameTypeDevicesChanged))
+	s.Hub.Publish([]uuid.UUID{userID}, realtime.BuildSignal(api.SignalFrameTypeDevicesChanged))
 	s.Hub.PublishAdminChanged(ctx, store.New(s.Pool))
 }
 

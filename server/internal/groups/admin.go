@@ -23,7 +23,7 @@ var allMediaKinds = []api.MediaKind{api.MediaKindPhoto, api.MediaKindVideo, api.
 
 // ListAll returns every group with its members and without its content.
 func (s *Service) ListAll(ctx context.Context) (groups []api.AdminGroup, err error) {
-	err = database.ReadSnapshot(ctx, s.pool, func(queries *store.Queries) error {
+	err = database.ReadSnapshot(ctx, s.Pool, func(queries *store.Queries) error {
 		rows, err := queries.ListAllGroups(ctx)
 		if err != nil {
 			return fmt.Errorf("list groups: %w", err)
@@ -49,7 +49,7 @@ func (s *Service) Create(ctx context.Context, caller session.Caller, request api
 			AllowedMedia:  normalizeMediaKinds(optional.GetOrDefault(request.AllowedMedia, allMediaKinds)),
 			RetentionDays: request.RetentionDays,
 			CreatedBy:     caller.UserID,
-			CreatedAt:     s.clock.Now(),
+			CreatedAt:     s.Clock.Now(),
 		})
 		if err != nil {
 			return nil, fmt.Errorf("insert group: %w", err)
@@ -135,7 +135,7 @@ func (s *Service) Delete(ctx context.Context, caller session.Caller, groupID uui
 	if err != nil {
 		return err
 	}
-	s.files.RemoveFiles(storageKeys...)
+	s.Files.RemoveFiles(storageKeys...)
 	return nil
 }
 

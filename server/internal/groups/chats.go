@@ -19,7 +19,7 @@ import (
 
 // List returns the caller's groups, most recent activity first.
 func (s *Service) List(ctx context.Context, caller session.Caller) (groups []api.Group, err error) {
-	err = database.ReadSnapshot(ctx, s.pool, func(queries *store.Queries) error {
+	err = database.ReadSnapshot(ctx, s.Pool, func(queries *store.Queries) error {
 		groups, err = s.readGroups(ctx, queries, caller.UserID, nil)
 		return err
 	})
@@ -31,7 +31,7 @@ func (s *Service) List(ctx context.Context, caller session.Caller) (groups []api
 
 // Get returns one of the caller's groups with its members.
 func (s *Service) Get(ctx context.Context, caller session.Caller, groupID uuid.UUID) (group api.Group, err error) {
-	err = database.ReadSnapshot(ctx, s.pool, func(queries *store.Queries) error {
+	err = database.ReadSnapshot(ctx, s.Pool, func(queries *store.Queries) error {
 		groups, err := s.readGroups(ctx, queries, caller.UserID, &groupID)
 		if err != nil {
 			return err
@@ -61,7 +61,7 @@ func (s *Service) readGroups(ctx context.Context, queries *store.Queries, userID
 	if err != nil {
 		return nil, fmt.Errorf("list last messages: %w", err)
 	}
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	lastMessages, err := messages.BuildMessages(ctx, queries, now, userID, messageRows)
 	if err != nil {
 		return nil, err

@@ -30,8 +30,8 @@ func (s *Service) UpdateMembership(
 		markerMoved bool
 		unreadCount int
 	)
-	now := s.clock.Now()
-	err := database.RunTransaction(ctx, s.pool, func(queries *store.Queries) (err error) {
+	now := s.Clock.Now()
+	err := database.RunTransaction(ctx, s.Pool, func(queries *store.Queries) (err error) {
 		if membership, err = queries.LockMembership(ctx, groupID, caller.UserID); err != nil {
 			return apperror.WrapLookup(err, "group", groupID)
 		}
@@ -68,7 +68,7 @@ func (s *Service) UpdateMembership(
 
 	ownID := []uuid.UUID{caller.UserID}
 	if markerMoved {
-		s.hub.Publish(ownID, api.ReadFrame{Type: api.ReadFrameTypeReadChanged, Data: api.ReadMarker{
+		s.Hub.Publish(ownID, api.ReadFrame{Type: api.ReadFrameTypeReadChanged, Data: api.ReadMarker{
 			GroupID:           groupID,
 			LastReadMessageID: *membership.LastReadMessageID,
 			LastReadSequence:  membership.LastReadSequence,
@@ -76,7 +76,7 @@ func (s *Service) UpdateMembership(
 		}})
 	}
 	if update.Mute != nil || update.Wallpaper.IsSpecified() {
-		s.hub.PublishMembershipChanged(groupID, ownID)
+		s.Hub.PublishMembershipChanged(groupID, ownID)
 	}
 	return toMembership(membership, now), nil
 }

@@ -23,15 +23,10 @@ import (
 
 // Service holds the group operations. The HTTP layer requires the admin role for those under /admin.
 type Service struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
-	hub   *realtime.Hub
-	files messages.FileRemover
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, hub *realtime.Hub, files messages.FileRemover) *Service {
-	return &Service{pool: pool, clock: clock, hub: hub, files: files}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+	Hub   *realtime.Hub
+	Files messages.FileRemover
 }
 
 // groupChange is a transaction that holds the lock of one group.
@@ -92,7 +87,7 @@ func (s *Service) changeGroup(
 	ctx context.Context, caller session.Caller, groupID uuid.UUID, apply func(context.Context, *groupChange) error,
 ) error {
 	return s.commitAndPublish(ctx, func(ctx context.Context, queries *store.Queries) (*groupChange, error) {
-		change, err := lockGroup(ctx, queries, s.clock.Now(), &caller.UserID, groupID)
+		change, err := lockGroup(ctx, queries, s.Clock.Now(), &caller.UserID, groupID)
 		if err != nil {
 			return nil, err
 		}
@@ -110,7 +105,7 @@ func (s *Service) commitAndPublish(
 		change  *groupChange
 		userIDs []uuid.UUID
 	)
-	err := database.RunTransaction(ctx, s.pool, func(queries *store.Queries) (err error) {
+	err := database.RunTransaction(ctx, s.Pool, func(queries *store.Queries) (err error) {
 		if change, err = body(ctx, queries); err != nil {
 			return err
 		}
@@ -120,7 +115,7 @@ func (s *Service) commitAndPublish(
 	if err != nil {
 		return err
 	}
-	s.hub.PublishMembershipChanged(change.group.ID, userIDs)
-	s.hub.PublishAdminChanged(ctx, store.New(s.pool))
+	s.Hub.PublishMembershipChanged(change.group.ID, userIDs)
+	s.Hub.PublishAdminChanged(ctx, store.New(s.Pool))
 	return nil
 }

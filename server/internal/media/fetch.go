@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"io/fs"
 	"os"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -85,29 +84,6 @@ func (s *Service) openContent(row store.Media, storedName string) (Content, erro
 		return Content{}, fmt.Errorf("open media %s: %w", row.ID, err)
 	}
 	return Content{File: file, FileName: row.FileName, MIMEType: row.MimeType}, nil
-}
-
-// ListBackupFileNames returns the files in the media directory that belong in a backup. It omits
-// expired and view-once media, and unsent uploads, which may yet be sent as view-once.
-func ListBackupFileNames(ctx context.Context, queries *store.Queries, now time.Time) ([]string, error) {
-	rows, err := queries.ListStoredMedia(ctx)
-	if err != nil {
-		return nil, fmt.Errorf("list stored media: %w", err)
-	}
-	var names []string
-	for _, row := range rows {
-		if row.IsDurable && !hasExpired(row.ExpiresAt, now) {
-			names = append(names, getFileNames(row)...)
-		}
-	}
-	return names, nil
-}
-
-func getFileNames(row store.ListStoredMediaRow) []string {
-	if row.HasThumbnail {
-		return []string{row.StorageKey, filestore.GetThumbnailName(row.StorageKey)}
-	}
-	return []string{row.StorageKey}
 }
 
 func getAccess(

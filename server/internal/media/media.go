@@ -3,6 +3,7 @@ package media
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +11,7 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/clock"
+	"porchlight/server/internal/database"
 	"porchlight/server/internal/media/filestore"
 	"porchlight/server/internal/media/inspect"
 	"porchlight/server/internal/store"
@@ -45,6 +47,16 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, files *filestore.Store, m
 		messages:  messages,
 		inspector: inspect.NewInspector(),
 	}
+}
+
+// runWithGroupLock also runs action when the group no longer exists; its queries then match no row.
+func (s *Service) runWithGroupLock(ctx context.Context, groupID uuid.UUID, action func(*store.Queries) error) error {
+	return database.RunTransaction(ctx, s.pool, func(queries *store.Queries) error {
+		if _, err := queries.LockGroup(ctx, groupID); err != nil && !database.IsNoRows(err) {
+			return fmt.Errorf("lock group %s: %w", groupID, err)
+		}
+		return action(queries)
+	})
 }
 
 // ToAPI returns row as clients see it at now. Expired media reads as purged before the purge runs.

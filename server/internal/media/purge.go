@@ -64,19 +64,3 @@ func (s *Service) deleteUnsentMedia(ctx context.Context) error {
 	}
 	return nil
 }
-
-func (s *Service) sweepFiles(ctx context.Context) error {
-	// The cutoff precedes the query, so a file whose row commits after the query is newer.
-	cutoff := s.clock.Now().Add(-unreferencedLifetime)
-	rows, err := s.queries.ListStoredMedia(ctx)
-	if err != nil {
-		return fmt.Errorf("list stored media: %w", err)
-	}
-	referencedNames := map[string]bool{}
-	for _, row := range rows {
-		for _, name := range getFileNames(row) {
-			referencedNames[name] = true
-		}
-	}
-	return s.files.Sweep(referencedNames, cutoff)
-}

@@ -5,7 +5,6 @@ import (
 	"bytes"
 	"context"
 	"errors"
-	"fmt"
 	"io"
 	"slices"
 	"time"
@@ -14,7 +13,6 @@ import (
 
 	"porchlight/server/api"
 	"porchlight/server/internal/apperror"
-	"porchlight/server/internal/database"
 	"porchlight/server/internal/media/filestore"
 	"porchlight/server/internal/media/inspect"
 	"porchlight/server/internal/session"
@@ -194,16 +192,6 @@ func (s *Service) insertRow(
 		return err
 	})
 	return inserted, err
-}
-
-// runWithGroupLock also runs action when the group no longer exists; its queries then match no row.
-func (s *Service) runWithGroupLock(ctx context.Context, groupID uuid.UUID, action func(*store.Queries) error) error {
-	return database.RunTransaction(ctx, s.pool, func(queries *store.Queries) error {
-		if _, err := queries.LockGroup(ctx, groupID); err != nil && !database.IsNoRows(err) {
-			return fmt.Errorf("lock group %s: %w", groupID, err)
-		}
-		return action(queries)
-	})
 }
 
 func authorizePosting(

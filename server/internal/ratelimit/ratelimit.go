@@ -41,9 +41,7 @@ func (l *Limiter[Key]) Consume(key Key) error {
 		l.buckets[key] = bucket
 	}
 	if !bucket.AllowN(now, 1) {
-		refusal := apperror.New(api.ErrorCodeRateLimited, "more than %d requests per minute", l.eventsPerMinute)
-		refusal.RetryAfter = refillInterval
-		return refusal
+		return apperror.NewRetryable(api.ErrorCodeRateLimited, refillInterval, "more than %d requests per minute", l.eventsPerMinute)
 	}
 	return nil
 }

@@ -49,8 +49,8 @@ func NewHub() *Hub {
 	}
 }
 
-// Signal returns a frame that has no data.
-func Signal(frameType api.SignalFrameType) api.SignalFrame {
+// BuildSignal returns a frame that has no data.
+func BuildSignal(frameType api.SignalFrameType) api.SignalFrame {
 	return api.SignalFrame{Type: frameType}
 }
 
@@ -93,7 +93,7 @@ func (h *Hub) PublishAdminChanged(ctx context.Context, queries *store.Queries) {
 		slog.WarnContext(ctx, "list recipients of admin.changed", "error", err)
 		return
 	}
-	h.Publish(administratorIDs, Signal(api.SignalFrameTypeAdminChanged))
+	h.Publish(administratorIDs, BuildSignal(api.SignalFrameTypeAdminChanged))
 }
 
 // RevokeDevices sends device.revoked to the sockets of deviceIDs and closes them with 4401.
@@ -155,7 +155,7 @@ func (h *Hub) register(socket *socket, revocationCount uint64) bool {
 	}
 	h.socketsByUser.add(socket.caller.UserID, socket)
 	h.socketsByDevice.add(socket.caller.DeviceID, socket)
-	socket.send(Signal(api.SignalFrameTypeSessionReady))
+	socket.send(BuildSignal(api.SignalFrameTypeSessionReady))
 	return true
 }
 

@@ -83,7 +83,7 @@ func (s *socket) endSession() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if s.closeStatus == 0 {
-		s.queue = [][]byte{encodeFrame(Signal(api.SignalFrameTypeDeviceRevoked))}
+		s.queue = [][]byte{encodeFrame(BuildSignal(api.SignalFrameTypeDeviceRevoked))}
 		s.closeStatus = StatusSessionEnded
 		s.startWriterLocked()
 	}

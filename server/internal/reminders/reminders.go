@@ -23,21 +23,16 @@ const (
 
 // Service sends the reminders.
 type Service struct {
-	queries *store.Queries
-	clock   clock.Clock
-	mail    mail.Sender
-}
-
-// NewService returns a Service that sends through sender.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, sender mail.Sender) *Service {
-	return &Service{queries: store.New(pool), clock: clock, mail: sender}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+	Mail  mail.Sender
 }
 
 // SendDueReminders mails each user who has had a message unread for an hour in an unmuted group, at
 // most once a day. The next run retries a delivery that failed.
 func (s *Service) SendDueReminders(ctx context.Context) error {
-	now := s.clock.Now()
-	recipients, err := s.queries.ListReminderRecipients(ctx, store.ListReminderRecipientsParams{
+	queries, now := store.New(s.Pool), s.Clock.Now()
+	recipients, err := queries.ListReminderRecipients(ctx, store.ListReminderRecipientsParams{
 		Now: now, UnreadSince: now.Add(-minUnreadDuration), RemindedBefore: now.Add(-minInterval),
 	})
 	if err != nil {
@@ -45,9 +40,9 @@ func (s *Service) SendDueReminders(ctx context.Context) error {
 	}
 	var failures []error
 	for _, recipient := range recipients {
-		err := s.mail.SendMail(ctx, mail.Message{To: recipient.Contact, Subject: reminderText, Body: reminderText})
+		err := s.Mail.SendMail(ctx, mail.Message{To: recipient.Contact, Subject: reminderText, Body: reminderText})
 		if err == nil {
-			err = s.queries.RecordReminder(ctx, recipient.ID, now)
+			err = queries.RecordReminder(ctx, recipient.ID, now)
 		}
 		if err != nil {
 			failures = append(failures, fmt.Errorf("remind user %s: %w", recipient.ID, err))

@@ -17,7 +17,7 @@ const indexBatchSize = 200
 // UpdateIndex indexes the new and edited messages of every group. A search does the same for its
 // own groups first, so this job only keeps that backlog short.
 func (s *Service) UpdateIndex(ctx context.Context) error {
-	groupIDs, err := store.New(s.pool).ListUnindexedGroupIDs(ctx)
+	groupIDs, err := store.New(s.Pool).ListUnindexedGroupIDs(ctx)
 	if err != nil {
 		return fmt.Errorf("list unindexed groups: %w", err)
 	}
@@ -31,7 +31,7 @@ func (s *Service) UpdateIndex(ctx context.Context) error {
 
 func (s *Service) indexGroup(ctx context.Context, groupID uuid.UUID) error {
 	for hasMore := true; hasMore; {
-		err := database.RunTransaction(ctx, s.pool, func(queries *store.Queries) (err error) {
+		err := database.RunTransaction(ctx, s.Pool, func(queries *store.Queries) (err error) {
 			hasMore, err = indexBatch(ctx, queries, groupID)
 			return err
 		})

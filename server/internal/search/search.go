@@ -24,13 +24,8 @@ const recentDocumentCount = 10_000
 
 // Service searches messages and maintains their index.
 type Service struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{pool: pool, clock: clock}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
 }
 
 // FindMessages returns a page of the matching messages in the caller's groups, newest first.
@@ -49,7 +44,7 @@ func (s *Service) FindMessages(ctx context.Context, caller session.Caller, param
 		return page, nil
 	}
 	pageSize := optional.GetOrDefault(params.Limit, messages.DefaultPageSize)
-	err = database.ReadSnapshot(ctx, s.pool, func(queries *store.Queries) error {
+	err = database.ReadSnapshot(ctx, s.Pool, func(queries *store.Queries) error {
 		messageIDs, err := findMessageIDs(ctx, queries, groupIDs, parsed, position, pageSize+1)
 		if err != nil {
 			return fmt.Errorf("search documents: %w", err)
@@ -58,7 +53,7 @@ func (s *Service) FindMessages(ctx context.Context, caller session.Caller, param
 		if err != nil {
 			return fmt.Errorf("read search results: %w", err)
 		}
-		if page.Messages, err = messages.BuildMessages(ctx, queries, s.clock.Now(), caller.UserID, rows); err != nil {
+		if page.Messages, err = messages.BuildMessages(ctx, queries, s.Clock.Now(), caller.UserID, rows); err != nil {
 			return err
 		}
 		if len(messageIDs) > pageSize {
@@ -71,7 +66,7 @@ func (s *Service) FindMessages(ctx context.Context, caller session.Caller, param
 
 // prepareGroups returns the groups to search, after bringing their index up to date.
 func (s *Service) prepareGroups(ctx context.Context, caller session.Caller, groupID *uuid.UUID) ([]uuid.UUID, error) {
-	groups, err := store.New(s.pool).ListSearchableGroups(ctx, caller.UserID, groupID)
+	groups, err := store.New(s.Pool).ListSearchableGroups(ctx, caller.UserID, groupID)
 	if err != nil {
 		return nil, fmt.Errorf("list groups of user %s: %w", caller.UserID, err)
 	}

@@ -3,7 +3,6 @@ package apptest
 import (
 	"context"
 	"encoding/json"
-	"sync"
 	"testing"
 	"time"
 
@@ -84,7 +83,7 @@ func (s *Socket) ReadPayload() []byte {
 func (s *Socket) ReadFrame() Frame {
 	s.t.Helper()
 	payload := s.ReadPayload()
-	contract, err := loadFrameContract()
+	contract, err := api.LoadContract()
 	require.NoError(s.t, err)
 	var document any
 	require.NoError(s.t, json.Unmarshal(payload, &document))
@@ -133,8 +132,6 @@ func (s *Socket) ReadMessage(expectedType string) api.Message {
 	s.t.Helper()
 	return ReadData[api.MessageEvent](s, expectedType).Message
 }
-
-var loadFrameContract = sync.OnceValues(api.LoadContract)
 
 func (s *Socket) readPayload() ([]byte, error) {
 	ctx, cancel := context.WithTimeout(s.t.Context(), socketTimeout)

@@ -133,8 +133,11 @@ func (s *Store) Sweep(referencedNames map[string]bool, cutoff time.Time) error {
 		return fmt.Errorf("list media directory: %w", err)
 	}
 	for _, entry := range entries {
+		if referencedNames[entry.Name()] {
+			continue
+		}
 		match := ownedNamePattern.FindStringSubmatch(entry.Name())
-		if match == nil || referencedNames[entry.Name()] {
+		if match == nil {
 			continue
 		}
 		if _, isDraft := s.draftKeys.Load(match[1]); isDraft {
