@@ -41,7 +41,7 @@ SELECT storage_key FROM media WHERE group_id = @group_id;
 -- name: DeleteGroup :exec
 -- Memberships, media and messages cascade. The rows that refer to a message do not.
 WITH unindexed AS (
-    DELETE FROM search_documents WHERE search_documents.group_id = @id
+    DELETE FROM search_documents USING messages WHERE messages.id = search_documents.message_id AND messages.group_id = @id
 ), without_reactions AS (
     DELETE FROM reactions USING messages WHERE messages.id = reactions.message_id AND messages.group_id = @id
 ), without_recipients AS (
