@@ -30,10 +30,11 @@ export class DevServer extends DevApi {
     super(`http://127.0.0.1:${options.port}`);
   }
 
-  /** Resolves when the database is migrated and the server answers. */
+  /** Resolves when the database is migrated and this process, not another, has the port. */
   async start(startDaysAgo = 0): Promise<void> {
     const binaryPath = path.join(this.options.binaryDirectory, 'dev');
     const flags = [`-start-days-ago=${startDaysAgo}`];
+    const outputOffset = this.output.length;
     const child = spawn(binaryPath, flags, { env: this.getEnvironment() });
     this.child = child;
     stopWithThisProcess(child);
@@ -45,7 +46,7 @@ export class DevServer extends DevApi {
     }
     await waitUntil(async () => {
       if (!isRunning(child)) throw new SetupError(`The dev server exited:\n${this.output}`);
-      return this.http.get('/healthz').catch(() => false);
+      return this.output.includes('Dev server listening', outputOffset);
     }, `the dev server at ${this.url}`);
   }
 

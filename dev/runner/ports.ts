@@ -1,18 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
 import { SetupError } from './SetupError';
 
-async function probePort(port: number): Promise<number> {
+async function probePort(port: number): Promise<void> {
   const server = createServer().listen(port, '127.0.0.1');
   await once(server, 'listening');
-  const address = server.address() as AddressInfo;
   await once(server.close(), 'close');
-  return address.port;
-}
-
-export function findFreePort(): Promise<number> {
-  return probePort(0);
 }
 
 /** `variableName` is the setting that chooses `port`. */

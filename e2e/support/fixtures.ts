@@ -61,7 +61,7 @@ export const test = base.extend<Fixtures>({
   server: [
     async ({ seedTemplate }, use, testInfo) => {
       const storage = await createStorage(seedTemplate);
-      const server = new DevServer(await createServerOptions(storage));
+      const server = new DevServer(createServerOptions(storage));
       try {
         await server.start();
         await use(server);

@@ -31,7 +31,7 @@ export async function loadSeedTemplate(name: string): Promise<SeedTemplate> {
     if (!existsSync(sessionsPath)) {
       await deleteStorage(storage);
       await createDatabaseIfMissing(storage.databaseUrl);
-      const sessions = await seedFamily(await createServerOptions(storage));
+      const sessions = await seedFamily(createServerOptions(storage));
       await writeFile(sessionsPath, JSON.stringify(sessions));
     }
   } finally {

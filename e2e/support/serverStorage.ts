@@ -11,12 +11,17 @@ import {
   replaceDatabaseName,
 } from '../../dev/runner/database';
 import { unlimitedRates, type DevServerOptions } from '../../dev/runner/DevServer';
-import { findFreePort } from '../../dev/runner/ports';
 
 export type ServerStorage = Pick<DevServerOptions, 'databaseUrl' | 'mediaDirectory'>;
 
 /** The same for each run, so that Go links the binaries only after a change. */
 export const binaryDirectory = resolveProjectPath('node_modules/.cache/e2e');
+
+/**
+ * A worker is one process and runs one server at a time. The port is below the ephemeral range, so
+ * the OS gives it to no other socket before the server binds it or while the server restarts.
+ */
+const workerPort = 20_000 + (process.pid % 10_000);
 
 export function createStorageName(): string {
   return randomBytes(6).toString('hex');
@@ -45,7 +50,7 @@ export async function deleteStorage(storage: ServerStorage): Promise<void> {
   await rm(storage.mediaDirectory, { recursive: true, force: true });
 }
 
-/** Completes `storage` with the run's binaries and a free port. */
-export async function createServerOptions(storage: ServerStorage): Promise<DevServerOptions> {
-  return { ...storage, binaryDirectory, port: await findFreePort(), environment: unlimitedRates };
+/** Completes `storage` with the run's binaries and this worker's port. */
+export function createServerOptions(storage: ServerStorage): DevServerOptions {
+  return { ...storage, binaryDirectory, port: workerPort, environment: unlimitedRates };
 }
