@@ -32,6 +32,14 @@ test('a link excludes the punctuation around it', () => {
   ]);
 });
 
+test('an address that starts with www. links to HTTPS', () => {
+  expect(splitLinks('See Www.example.org/flan.')).toEqual([
+    { text: 'See ' },
+    { text: 'Www.example.org/flan', url: 'https://Www.example.org/flan' },
+    { text: '.' },
+  ]);
+});
+
 test.each([
   'javascript:alert(1)',
   'ftp://example.org',
@@ -39,6 +47,8 @@ test.each([
   '//example.org',
   'porchlight://join?server=example.org',
   'See you.Today',
+  'Awww.So sweet',
+  'www. example',
 ])('%j has no link', text => {
   expect(splitLinks(text)).toEqual([{ text }]);
 });

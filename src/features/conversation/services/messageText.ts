@@ -7,11 +7,17 @@ const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const SHORT_EMOJI_SEQUENCE =
   /^(?:(?:\p{RI}{2}|(?:\p{Emoji_Presentation}|\p{Extended_Pictographic}\ufe0f)(?:\p{Emoji_Modifier}|\ufe0f|[\u{e0020}-\u{e007f}]|\u200d\p{Extended_Pictographic})*) ?){1,3}$/u;
 
-// Only explicit http and https addresses become links.
+// Only addresses that start with http://, https:// or www. become links.
 const linkify = new LinkifyIt({ fuzzyLink: false, fuzzyEmail: false })
   .add('ftp:', null)
   .add('//', null)
-  .add('mailto:', null);
+  .add('mailto:', null)
+  .add('www.', {
+    // The rest follows the rules of an HTTPS address, whose match includes the two slashes.
+    validate: (text, offset, self) =>
+      Math.max(0, self.testSchemaAt(`//${text.slice(offset)}`, 'https:', 0) - 2),
+    normalize: match => (match.url = `https://${match.raw}`),
+  });
 
 /** Returns the direction of the first letter of `text`, as the Unicode bidi algorithm does. */
 export function getTextDirection(text: string): 'ltr' | 'rtl' {
