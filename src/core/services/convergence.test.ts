@@ -54,7 +54,7 @@ const STEPS: Record<string, Step> = {
   send: run => {
     const text = run.createText();
     run.enqueuedTexts.push(text);
-    run.app.services.outbox.enqueueText({ groupId: GROUP_ID, text });
+    run.app.services.outbox.enqueueMessage({ groupId: GROUP_ID, text });
   },
   loadOlder: run => void run.conversation.loadOlder(),
   loadNewer: run => void run.conversation.loadNewer(),

@@ -7,7 +7,7 @@ setUpHarness(harness => (app = harness));
 beforeEach(() => app.signIn());
 
 function enqueueText(text: string) {
-  return app.services.outbox.enqueueText({ groupId: 'family', text });
+  return app.services.outbox.enqueueMessage({ groupId: 'family', text });
 }
 
 function getServerTexts() {
@@ -166,7 +166,7 @@ describe('attachments', () => {
     const [path, thumbnailPath] = [`outbox/${name}.mp4`, `outbox/${name}.jpg`];
     [path, thumbnailPath].forEach(filePath => app.platform.files.addFile(filePath));
     const file = { fileName: 'Beach.mp4', mimeType: 'video/mp4', sizeBytes: 1000 };
-    return app.services.outbox.enqueueAttachment({
+    return app.services.outbox.enqueueMessage({
       groupId: 'family',
       text: name,
       attachment: { kind: 'video', path, thumbnailPath, ...file },

@@ -20,15 +20,9 @@ import { OutboxStorage } from './OutboxStorage';
 
 const PENDING_TIMEOUT_MS = 10 * 60_000;
 
-interface OutgoingText {
+interface OutgoingMessage {
   groupId: string;
-  text: string;
-  replyTo?: Quote | null;
-}
-
-interface OutgoingAttachment {
-  groupId: string;
-  attachment: Attachment;
+  attachment?: Attachment;
   text?: string | null;
   replyTo?: Quote | null;
   viewOnce?: boolean;
@@ -80,14 +74,24 @@ export class Outbox {
     this.storage.close();
   }
 
-  /** Returns the entry's `clientId`. */
-  enqueueText(message: OutgoingText): string {
-    return this.appendEntry(message);
-  }
-
-  /** Takes ownership of the attachment's files, and returns the entry's `clientId`. */
-  enqueueAttachment(message: OutgoingAttachment): string {
-    return this.appendEntry(message);
+  /** Takes ownership of an attachment's files, and returns the entry's `clientId`. */
+  enqueueMessage(message: OutgoingMessage): string {
+    const clientId = createUuid();
+    this.storage.appendEntry({
+      clientId,
+      groupId: message.groupId,
+      kind: message.attachment?.kind ?? 'text',
+      text: message.text || null,
+      replyTo: message.replyTo ?? null,
+      viewOnce: message.viewOnce ?? false,
+      attachment: message.attachment ?? null,
+      mediaId: null,
+      createdAt: new Date().toISOString(),
+      state: 'pending',
+      errorCode: null,
+      pendingSinceMs: Date.now(),
+    });
+    return clientId;
   }
 
   retryEntry(clientId: string): void {
@@ -143,25 +147,6 @@ export class Outbox {
     // A transfer has its own stall timeout, and the later uploads are queued.
     if (this.uploader.isTransferring && this.dependencies.connection.isOnline) return Infinity;
     return Math.max(entry.pendingSinceMs, this.uploader.lastProgressMs) + PENDING_TIMEOUT_MS;
-  }
-
-  private appendEntry(message: Partial<OutgoingAttachment> & { groupId: string }): string {
-    const clientId = createUuid();
-    this.storage.appendEntry({
-      clientId,
-      groupId: message.groupId,
-      kind: message.attachment?.kind ?? 'text',
-      text: message.text || null,
-      replyTo: message.replyTo ?? null,
-      viewOnce: message.viewOnce ?? false,
-      attachment: message.attachment ?? null,
-      mediaId: null,
-      createdAt: new Date().toISOString(),
-      state: 'pending',
-      errorCode: null,
-      pendingSinceMs: Date.now(),
-    });
-    return clientId;
   }
 
   /** Deletes the files left by an app kill just before an enqueue or just after a send. */

@@ -32,7 +32,7 @@ test.each([
 );
 
 test('sends a queued message to a rolled-back server', async () => {
-  app.services.outbox.enqueueText({ groupId: 'family', text: 'queued' });
+  app.services.outbox.enqueueMessage({ groupId: 'family', text: 'queued' });
   rollBackAndPost(['a', 'b']);
 
   await app.setOnline(true);

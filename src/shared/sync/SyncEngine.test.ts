@@ -94,7 +94,11 @@ describe('messages', () => {
     await app.signIn();
     app.transport.holdPackets('message.send');
     app.services.drafts.updateDraft('family', { text: 'about that', replyTo: toQuote(quoted) });
-    app.services.outbox.enqueueText({ groupId: 'family', text: 'yes', replyTo: toQuote(quoted) });
+    app.services.outbox.enqueueMessage({
+      groupId: 'family',
+      text: 'yes',
+      replyTo: toQuote(quoted),
+    });
     const conversation = await app.openConversation();
 
     app.server.deleteMessage(quoted.id);
@@ -137,7 +141,7 @@ describe('messages', () => {
     app.platform.cache.writeError = new Error('No space left on device');
 
     app.server.postMessage('family', 'incoming');
-    app.services.outbox.enqueueText({ groupId: 'family', text: 'outgoing' });
+    app.services.outbox.enqueueMessage({ groupId: 'family', text: 'outgoing' });
     await advanceClock();
 
     expect(app.getDisplayedTexts()).toEqual(['incoming', 'outgoing']);
@@ -225,7 +229,7 @@ describe('group list', () => {
     await app.signIn();
     await app.setOnline(false);
     app.services.drafts.updateDraft('family', { text: 'draft' });
-    app.services.outbox.enqueueText({ groupId: 'family', text: 'queued' });
+    app.services.outbox.enqueueMessage({ groupId: 'family', text: 'queued' });
     app.server.leaveGroup('family');
 
     await app.setOnline(true);

@@ -8,8 +8,8 @@ export const DEFAULT_VALIDITY_DAYS = 7;
 
 /** Also reports an invitation as expired when it expired after it was fetched. */
 export function getInvitationStatus(invitation: Invitation, nowMs: number): InvitationStatus {
-  const isOverdue = invitation.status === 'pending' && Date.parse(invitation.expiresAt) <= nowMs;
-  return isOverdue ? 'expired' : invitation.status;
+  const hasExpired = invitation.status === 'pending' && Date.parse(invitation.expiresAt) <= nowMs;
+  return hasExpired ? 'expired' : invitation.status;
 }
 
 export function formatInvitationStatus(invitation: Invitation, nowMs: number): string {

@@ -51,7 +51,9 @@ test('a draft replaces the preview', async () => {
 test('a message queued offline is shown as sending, below the banner', async () => {
   await openChats();
   await settleApp(() => harness.setOnline(false), 1000);
-  await settleApp(() => harness.services.outbox.enqueueText({ groupId: 'family', text: 'flour' }));
+  await settleApp(() =>
+    harness.services.outbox.enqueueMessage({ groupId: 'family', text: 'flour' }),
+  );
 
   expect(getRow(/^family, Sending: flour/)).toBeVisible();
   expect(screen.getByText('Offline – messages will send when reconnected')).toBeVisible();
@@ -62,7 +64,9 @@ test('a message queued offline moves its group to the top', async () => {
   harness.server.postMessage('cousins', 'Hello');
   await openChats();
   await settleApp(() => harness.setOnline(false), 1000);
-  await settleApp(() => harness.services.outbox.enqueueText({ groupId: 'family', text: 'flour' }));
+  await settleApp(() =>
+    harness.services.outbox.enqueueMessage({ groupId: 'family', text: 'flour' }),
+  );
 
   expect(screen.UNSAFE_getByType(FlashList).props.data).toMatchObject([
     { id: 'family' },
@@ -73,7 +77,9 @@ test('a message queued offline moves its group to the top', async () => {
 test('a refused message is shown as not sent', async () => {
   harness.server.joinGroup('family', { postingAllowed: false });
   await openChats();
-  await settleApp(() => harness.services.outbox.enqueueText({ groupId: 'family', text: 'flour' }));
+  await settleApp(() =>
+    harness.services.outbox.enqueueMessage({ groupId: 'family', text: 'flour' }),
+  );
 
   expect(getRow(/^family, Not sent: flour/)).toBeVisible();
 });

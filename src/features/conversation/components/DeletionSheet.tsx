@@ -35,7 +35,7 @@ export function DeletionSheet({ row }: { row: MessageRow | undefined }): ReactEl
     if (!row) return;
     if (isOutboxEntry(row.content)) {
       actions.closeSheet();
-      void outbox.discardEntry(row.content.clientId);
+      outbox.discardEntry(row.content.clientId);
     } else {
       deletion.mutate(row.content);
     }

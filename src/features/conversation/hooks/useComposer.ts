@@ -66,7 +66,7 @@ export function useComposer(groupId: string): ComposerState {
 
   function submitText(): void {
     if (!edit) {
-      outbox.enqueueText({ groupId, text: trimmedText, replyTo: draft.replyTo });
+      outbox.enqueueMessage({ groupId, text: trimmedText, replyTo: draft.replyTo });
       drafts.clearDraft(groupId);
     } else if (hasUnsavedEdit) {
       editMutation.mutate({ id: edit.message.id, text: trimmedText });

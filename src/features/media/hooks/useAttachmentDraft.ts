@@ -44,7 +44,7 @@ export function useAttachmentDraft(groupId: string, picked: Attachment[]): Attac
     const { replyTo } = drafts.getDraft(groupId);
     attachments.forEach((attachment, index) => {
       enqueuedRef.current.add(attachment);
-      outbox.enqueueAttachment({
+      outbox.enqueueMessage({
         groupId,
         attachment,
         viewOnce: isViewOnce,

@@ -21,7 +21,7 @@ interface LeaseRecord {
 /**
  * The leases of view-once media that was requested but has not arrived. The server records the
  * opening before it sends the first byte, so only the same lease can repeat the request. A lease is
- * in the encrypted cache until its media arrives, so that an app kill does not cost the one view.
+ * in the encrypted cache until its media arrives, so that an app kill does not consume the view.
  */
 class PendingLeases {
   /** Maps a media id to its lease id. */

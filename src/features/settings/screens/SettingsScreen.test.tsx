@@ -77,7 +77,9 @@ describe('sign-out', () => {
   test('warns about unsent messages', async () => {
     await openSettings();
     await settleApp(() => harness.setOnline(false));
-    await settleApp(() => harness.services.outbox.enqueueText({ groupId: 'family', text: 'Hi' }));
+    await settleApp(() =>
+      harness.services.outbox.enqueueMessage({ groupId: 'family', text: 'Hi' }),
+    );
     await pressControl('Sign out');
 
     expect(screen.getByText('1 message hasn’t been sent and will be lost.')).toBeOnTheScreen();
