@@ -24,7 +24,7 @@ const test = chatTest.extend<{ openGroupSettingsPage: () => Promise<Page> }>({
   },
 });
 
-async function readOnlyGroup(admin: Person): Promise<Schemas['AdminGroup'] | undefined> {
+async function readFirstGroup(admin: Person): Promise<Schemas['AdminGroup'] | undefined> {
   return (await admin.http.get('/admin/groups')).data.groups[0];
 }
 
@@ -70,7 +70,7 @@ test('quick successive changes are all saved', async ({ admin, openGroupSettings
   await page.getByRole('switch', { name: 'Theo can download' }).click();
 
   await expect
-    .poll(() => readOnlyGroup(admin))
+    .poll(() => readFirstGroup(admin))
     .toMatchObject({
       allowedMedia: ['photo'],
       members: expect.arrayContaining([
@@ -106,22 +106,28 @@ test('a change made offline fails at once', async ({ openGroupSettingsPage }) =>
   await expect(page.getByRole('radio', { name: 'Everyone' })).toBeChecked();
 });
 
-test('retention takes any number of days, and can be turned off', async ({
-  admin,
-  openGroupSettingsPage,
-}) => {
+test('retention takes any number of days', async ({ admin, openGroupSettingsPage }) => {
   const page = await openGroupSettingsPage();
 
   await getButton(page, /^Keep media for/).click();
   await page.getByRole('radio', { name: 'Another number of days' }).click();
   await page.getByRole('textbox', { name: 'Days (1 to 365)' }).fill('45');
   await getButton(page, 'Save').click();
-  await getButton(page, /^Keep media for.*45 days/).click();
+
+  await expect(getButton(page, /^Keep media for.*45 days/)).toBeVisible();
+  expect(await readFirstGroup(admin)).toMatchObject({ retentionDays: 45 });
+});
+
+test('retention is turned off', async ({ admin, group, openGroupSettingsPage }) => {
+  await admin.updateGroup(group, { retentionDays: 45 });
+  const page = await openGroupSettingsPage();
+
+  await getButton(page, /^Keep media for/).click();
   await page.getByRole('radio', { name: 'Forever' }).click();
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, /^Keep media for.*Forever/)).toBeVisible();
-  expect(await readOnlyGroup(admin)).toMatchObject({ retentionDays: null });
+  expect(await readFirstGroup(admin)).toMatchObject({ retentionDays: null });
 });
 
 test('a group is renamed', async ({ openGroupSettingsPage }) => {
@@ -141,7 +147,7 @@ test('a deleted group leaves the list', async ({ admin, openGroupSettingsPage })
   await confirmSheet(page, 'Delete group');
 
   await expect(getButton(page, 'Create a group')).toBeVisible();
-  expect(await readOnlyGroup(admin)).toBeUndefined();
+  expect(await readFirstGroup(admin)).toBeUndefined();
 });
 
 test('several members are added at once, after the note about history', async ({

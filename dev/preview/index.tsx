@@ -2,7 +2,7 @@ import './globals';
 
 import { createRoot } from 'react-dom/client';
 
-import { Workbench } from './panel/Workbench';
+import { WidePreview } from './panel/WidePreview';
 import { startApp } from './startApp';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
@@ -14,7 +14,7 @@ window.history.replaceState(null, '', '/');
 wideWindow.addEventListener('change', () => window.location.reload());
 
 if (wideWindow.matches) {
-  root.render(<Workbench initialSearch={search} />);
+  root.render(<WidePreview initialSearch={search} />);
 } else {
   startApp(root, new URLSearchParams(search)).catch((error: Error) => {
     root.render(

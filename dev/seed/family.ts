@@ -16,40 +16,50 @@ export const cities = {
   lisbon: { latitude: 38.7, longitude: -9.1 },
 };
 
-const ios = (label: string): Schemas['NewDevice'] => ({ platform: 'ios', label });
-const android = (label: string): Schemas['NewDevice'] => ({ platform: 'android', label });
-
 /** Elena, Rosa and Theo are siblings. Maya and Daniel are the children of their aunt Sofia. */
 export const people = {
-  elena: { ...testLogins.admin, device: ios('iPhone 16'), city: 'paris' },
-  rosa: { ...testLogins.member, device: android('Galaxy A55') },
+  elena: { ...testLogins.admin, device: { platform: 'ios', label: 'iPhone 16' }, city: 'paris' },
+  rosa: { ...testLogins.member, device: { platform: 'android', label: 'Galaxy A55' } },
   theo: {
     displayName: 'Theo',
     contact: 'theo@example.com',
-    device: android('Pixel 7'),
+    device: { platform: 'android', label: 'Pixel 7' },
     city: 'paris',
   },
-  maya: { displayName: 'Maya', contact: '+12025550143', device: ios('iPhone 15'), city: 'lyon' },
+  maya: {
+    displayName: 'Maya',
+    contact: '+12025550143',
+    device: { platform: 'ios', label: 'iPhone 15' },
+    city: 'lyon',
+  },
   daniel: {
     displayName: 'Daniel',
     contact: 'daniel@example.com',
-    device: android('Fairphone 5'),
+    device: { platform: 'android', label: 'Fairphone 5' },
     city: 'nantes',
   },
   sofia: {
     displayName: 'Aunt Sofia',
     contact: 'sofia@example.com',
-    device: ios('iPhone 13'),
+    device: { platform: 'ios', label: 'iPhone 13' },
     city: 'lyon',
   },
   carmen: {
     displayName: 'Grandma Carmen',
     contact: 'carmen@example.com',
-    device: ios('iPad'),
+    device: { platform: 'ios', label: 'iPad' },
     city: 'paris',
   },
-  luis: { displayName: 'Grandpa Luis', contact: '+12025550178', device: android('Moto G54') },
-  victor: { displayName: 'Victor', contact: 'victor@example.com', device: android('Galaxy S23') },
+  luis: {
+    displayName: 'Grandpa Luis',
+    contact: '+12025550178',
+    device: { platform: 'android', label: 'Moto G54' },
+  },
+  victor: {
+    displayName: 'Victor',
+    contact: 'victor@example.com',
+    device: { platform: 'android', label: 'Galaxy S23' },
+  },
 } satisfies Record<string, SeedPerson>;
 
 export type PersonKey = keyof typeof people;

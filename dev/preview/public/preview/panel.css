@@ -1,4 +1,4 @@
-.workbench {
+.wide-preview {
   --surface: light-dark(#ffffff, #191d3b);
   --fill: light-dark(#e9edfb, #232846);
   --text: light-dark(#141936, #dee0ff);
@@ -106,7 +106,7 @@
   overflow-wrap: anywhere;
 }
 
-.workbench strong {
+.wide-preview strong {
   display: block;
   font:
     15px/22px Inter-SemiBold,
@@ -117,7 +117,7 @@
   color: var(--text-secondary);
 }
 
-.workbench .pill {
+.wide-preview .pill {
   padding: 8px 14px;
   border-radius: 999px;
   background: var(--fill);
@@ -126,12 +126,12 @@
   white-space: nowrap;
 }
 
-.workbench .pill.primary {
+.wide-preview .pill.primary {
   background: var(--primary);
   color: var(--on-primary);
 }
 
-.workbench .pill:hover {
+.wide-preview .pill:hover {
   filter: brightness(1.08);
 }
 

@@ -7,7 +7,7 @@ import { TestLogins } from './TestLogins';
 import { usePolledValue } from './usePolledValue';
 
 /** The app at phone size beside the panel. The frame gives the app a phone's window dimensions. */
-export function Workbench({ initialSearch }: { initialSearch: string }): ReactElement {
+export function WidePreview({ initialSearch }: { initialSearch: string }): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   // The stand-ins are mutable, so each poll returns a new object and causes a render.
   const { platform } =
@@ -16,7 +16,7 @@ export function Workbench({ initialSearch }: { initialSearch: string }): ReactEl
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
 
   return (
-    <div className="workbench" onChange={renderAgain}>
+    <div className="wide-preview" onChange={renderAgain}>
       <link rel="stylesheet" href="/preview/panel.css" precedence="default" />
       <main className="phone">
         <iframe ref={frameRef} title="Porchlight" src={`/${initialSearch}`} />
