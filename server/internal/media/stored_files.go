@@ -12,24 +12,24 @@ import (
 // ListBackupFileNames returns the files in the media directory that belong in a backup. It omits
 // expired and view-once media, and unsent uploads, which may yet be sent as view-once.
 func ListBackupFileNames(ctx context.Context, queries *store.Queries, now time.Time) ([]string, error) {
-	rows, err := queries.ListStoredMedia(ctx)
+	rows, err := queries.ListDurableMedia(ctx)
 	if err != nil {
-		return nil, fmt.Errorf("list stored media: %w", err)
+		return nil, fmt.Errorf("list durable media: %w", err)
 	}
 	var names []string
 	for _, row := range rows {
-		if row.IsDurable && !hasExpired(row.ExpiresAt, now) {
-			names = append(names, getFileNames(row)...)
+		if !hasExpired(row.ExpiresAt, now) {
+			names = append(names, getFileNames(row.StorageKey, row.HasThumbnail)...)
 		}
 	}
 	return names, nil
 }
 
-func getFileNames(row store.ListStoredMediaRow) []string {
-	if row.HasThumbnail {
-		return []string{row.StorageKey, filestore.GetThumbnailName(row.StorageKey)}
+func getFileNames(storageKey string, hasThumbnail bool) []string {
+	if hasThumbnail {
+		return []string{storageKey, filestore.GetThumbnailName(storageKey)}
 	}
-	return []string{row.StorageKey}
+	return []string{storageKey}
 }
 
 func (s *Service) sweepFiles(ctx context.Context) error {
@@ -41,7 +41,7 @@ func (s *Service) sweepFiles(ctx context.Context) error {
 	}
 	referencedNames := map[string]bool{}
 	for _, row := range rows {
-		for _, name := range getFileNames(row) {
+		for _, name := range getFileNames(row.StorageKey, row.HasThumbnail) {
 			referencedNames[name] = true
 		}
 	}

@@ -36,10 +36,11 @@ WHERE message_id = @message_id AND user_id = @user_id AND lease_device_id = @dev
 
 -- name: ListPurgeableMedia :many
 -- Returns sent media that is expired, or view-once and no longer available to any recipient.
+-- View-once media always has expires_at, so media without it needs no join.
 SELECT media.id, media.group_id, media.storage_key, messages.id AS message_id
 FROM media
 JOIN messages ON messages.media_id = media.id
-WHERE NOT media.purged
+WHERE NOT media.purged AND media.expires_at IS NOT NULL
     AND (sqlc.narg(media_id)::uuid IS NULL OR media.id = sqlc.narg(media_id))
     AND (
         media.expires_at <= @now::timestamptz
@@ -64,13 +65,12 @@ DELETE FROM media
 WHERE media.id = @id AND NOT EXISTS (SELECT FROM messages WHERE messages.media_id = media.id);
 
 -- name: ListStoredMedia :many
+SELECT storage_key, has_thumbnail FROM media WHERE NOT purged;
+
+-- name: ListDurableMedia :many
 -- Media is durable once it is sent, unless it is view-once.
-SELECT
-    media.storage_key,
-    media.has_thumbnail,
-    media.expires_at,
-    coalesce(NOT messages.view_once, false)::boolean AS is_durable
+SELECT media.storage_key, media.has_thumbnail, media.expires_at
 FROM media
-LEFT JOIN messages ON messages.media_id = media.id
-WHERE NOT media.purged
+JOIN messages ON messages.media_id = media.id
+WHERE NOT media.purged AND NOT messages.view_once
 ORDER BY media.storage_key;
