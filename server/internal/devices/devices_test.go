@@ -126,3 +126,22 @@ func TestReviewClearsTheFlag(t *testing.T) {
 
 	assert.False(t, getOwnDevice(t, flagged).Unusual)
 }
+
+func TestUpdatingLastSeenLeavesLaterCommitsSynchronous(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	member := server.CreateMember("Rui")
+	server.Clock.Advance(time.Hour)
+
+	member.Get("/me").RequireStatus(http.StatusOK)
+
+	connections := server.Pool.AcquireAllIdle(t.Context())
+	assert.NotEmpty(t, connections)
+	for _, connection := range connections {
+		var isUnchanged bool
+		assert.NoError(t, connection.QueryRow(t.Context(),
+			"SELECT setting = reset_val FROM pg_settings WHERE name = 'synchronous_commit'").Scan(&isUnchanged))
+		assert.True(t, isUnchanged)
+		connection.Release()
+	}
+}
