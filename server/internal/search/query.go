@@ -13,6 +13,8 @@ import (
 	"porchlight/server/internal/apperror"
 )
 
+const trailingPunctuation = `".,;:!?。、،؟`
+
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 // query matches the documents that contain each of its words, in any order.
@@ -26,8 +28,8 @@ type query struct {
 func parseQuery(text string) query {
 	words := splitWords(text)
 	for index, word := range words {
-		// The quotes around a phrase are not part of the text to find.
-		words[index] = cmp.Or(strings.Trim(word, `"`), word)
+		// The quotes around a phrase and the punctuation after a word are not part of the text to find.
+		words[index] = cmp.Or(strings.TrimRight(strings.TrimLeft(word, `"`), trailingPunctuation), word)
 	}
 	parsed := query{keys: buildQueryKeys(words)}
 	for _, word := range words {

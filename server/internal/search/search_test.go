@@ -52,6 +52,23 @@ func TestSearchMatchesPartsOfWordsInAnyScript(t *testing.T) {
 	}
 }
 
+func TestSearchIgnoresPunctuationAfterAWord(t *testing.T) {
+	family := apptest.CreateFamily(t)
+	family.Ben.SendText(family.GroupID, "who brings the cake today")
+
+	for _, query := range []string{"cake?", "cake, today.", `"the cake!"`, "cake。"} {
+		require.Equal(t, []string{"who brings the cake today"}, findTexts(family.Cleo, query), query)
+	}
+}
+
+func TestSearchFindsPunctuationThatStandsAlone(t *testing.T) {
+	family := apptest.CreateFamily(t)
+	family.Ben.SendText(family.GroupID, "cake")
+	family.Ben.SendText(family.GroupID, "cake?!")
+
+	require.Equal(t, []string{"cake?!"}, findTexts(family.Cleo, "?!"))
+}
+
 func TestSearchRequiresEveryWordInFull(t *testing.T) {
 	family := apptest.CreateFamily(t)
 	family.Ben.SendText(family.GroupID, "abcx xbcd がき")
