@@ -9,7 +9,6 @@ import (
 	"net/url"
 	"strings"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/realclientip/realclientip-go"
 )
 
@@ -127,34 +126,6 @@ func (p Production) Validate() error {
 type Storage struct {
 	Database
 	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
-}
-
-// Environment maps variable names to values.
-type Environment map[string]string
-
-// ParseEnvironment converts the result of os.Environ.
-func ParseEnvironment(entries []string) Environment { return env.ToMap(entries) }
-
-// integerVariableByField names the variable in a parse error, which only reports the field.
-var integerVariableByField = map[string]string{
-	"AuthRequestsPerMinute": "AUTH_REQUESTS_PER_MINUTE",
-	"MessagesPerMinute":     "MESSAGES_PER_MINUTE",
-	"Port":                  "SMTP_PORT",
-}
-
-// Load reads one of this package's configuration types from environment and validates it.
-func Load[T interface{ Validate() error }](environment Environment) (T, error) {
-	configuration, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
-	if parseError, ok := errors.AsType[env.ParseError](err); ok {
-		err = fmt.Errorf("%s must be an integer: %w", integerVariableByField[parseError.Name], parseError.Err)
-	}
-	if err == nil {
-		err = configuration.Validate()
-	}
-	if err != nil {
-		return configuration, fmt.Errorf("invalid configuration: %w", err)
-	}
-	return configuration, nil
 }
 
 // validateHTTPURL omits value from its error, because a URL can hold a credential.

@@ -46,6 +46,13 @@ func TestInvalidVariableIsNamed(t *testing.T) {
 	}
 }
 
+func TestEachMissingVariableIsNamed(t *testing.T) {
+	t.Parallel()
+	_, err := config.Load[config.Storage](config.Environment{})
+
+	assert.EqualError(t, err, "invalid configuration: DATABASE_URL is not set; MEDIA_DIRECTORY is not set")
+}
+
 func TestTrustedProxiesMayContainSpaces(t *testing.T) {
 	t.Parallel()
 	ranges, err := config.Server{TrustedProxies: []string{"127.0.0.1", " 10.0.0.0/8 ", ""}}.ParseTrustedProxies()
