@@ -139,9 +139,10 @@ func TestUpdatingLastSeenLeavesLaterCommitsSynchronous(t *testing.T) {
 	assert.NotEmpty(t, connections)
 	for _, connection := range connections {
 		var isUnchanged bool
-		assert.NoError(t, connection.QueryRow(t.Context(),
-			"SELECT setting = reset_val FROM pg_settings WHERE name = 'synchronous_commit'").Scan(&isUnchanged))
-		assert.True(t, isUnchanged)
+		err := connection.QueryRow(t.Context(),
+			"SELECT setting = reset_val FROM pg_settings WHERE name = 'synchronous_commit'").Scan(&isUnchanged)
 		connection.Release()
+		require.NoError(t, err)
+		assert.True(t, isUnchanged)
 	}
 }
