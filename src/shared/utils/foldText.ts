@@ -31,10 +31,10 @@ export function foldText(text: string): string {
   return Array.from(unmarkedText.toLowerCase(), letter => BASE_LETTERS[letter] ?? letter).join('');
 }
 
-/** Returns the folded words of a search query, without the quotes around a phrase. */
+/** Returns the folded words of a search query, without quotes and trailing punctuation. */
 export function splitSearchTerms(query: string): string[] {
   return foldText(query)
     .split(/\s+/)
     .filter(Boolean)
-    .map(word => word.replace(/^"+|"+$/g, '') || word);
+    .map(word => word.replace(/^"+|[".,;:!?。、،؟]+$/g, '') || word);
 }

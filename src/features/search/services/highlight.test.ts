@@ -26,6 +26,7 @@ test.each([
   ['Turkish capitals', 'DİYARBAKIR', 'diyarbakır', '[DİYARBAKIR]'],
   ['a Hebrew geresh', 'ג׳ירפה', "ג'ירפה", '[ג׳ירפה]'],
   ['a phrase in quotes', 'the lake house', '“lake house”', 'the [lake] [house]'],
+  ['a word typed with a question mark', 'Cake is ordered', 'cake?', '[Cake] is ordered'],
   ['punctuation literally', 'a.c abc', 'a.c', '[a.c] abc'],
   ['a typographic apostrophe', 'Rosa’s pie', "rosa's", '[Rosa’s] pie'],
 ])('highlights %s', (_, text, query, expected) => {
