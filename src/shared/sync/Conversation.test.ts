@@ -103,6 +103,62 @@ test('shows the new name of a renamed sender', async () => {
   expect(conversation.store.getState().messages[0].senderName).toBe('Uncle Omar');
 });
 
+describe('while no screen shows it', () => {
+  async function preloadWithHistory(messageCount: number) {
+    app.server.postNumberedMessages('family', messageCount);
+    await app.signIn();
+    const conversation = app.services.sync.getConversation('family');
+    conversation.preload();
+    await advanceClock();
+    return conversation;
+  }
+
+  test('holds the newest cached page after a preload', async () => {
+    await preloadWithHistory(120);
+
+    expect(getDisplayedRange()).toEqual({ first: '71', last: '120', count: 50 });
+  });
+
+  test('holds only the newest page after a long catch-up', async () => {
+    await preloadWithHistory(0);
+    await app.setOnline(false);
+    app.server.postNumberedMessages('family', 600);
+
+    await app.setOnline(true);
+
+    expect(getDisplayedRange()).toEqual({ first: '551', last: '600', count: 50 });
+  });
+
+  test('drops the older pages that the screen loaded', async () => {
+    const conversation = await preloadWithHistory(120);
+    const close = conversation.open();
+    await conversation.loadOlder();
+
+    close();
+
+    expect(getDisplayedRange()).toEqual({ first: '71', last: '120', count: 50 });
+  });
+
+  test('returns from a distant page to the newest', async () => {
+    const conversation = await preloadWithHistory(600);
+    const close = conversation.open();
+    await conversation.loadAround(30);
+
+    close();
+    await advanceClock();
+
+    expect(getDisplayedRange()).toEqual({ first: '551', last: '600', count: 50 });
+  });
+
+  test('holds nothing after a sign-out', async () => {
+    await preloadWithHistory(10);
+
+    await app.services.session.signOut();
+
+    expect(app.getDisplayedTexts()).toEqual([]);
+  });
+});
+
 describe('loadAround', () => {
   test('extends the window to a nearby message', async () => {
     const conversation = await openWithHistory(300);

@@ -10,6 +10,7 @@ import {
   type Direction,
   extendWindow,
   isAdjacentPage,
+  keepNewest,
   mergeIntoWindow,
   mergeUntilFull,
   type MessageWindow,
@@ -47,7 +48,7 @@ interface ConversationSource {
   getMembers: () => GroupMember[] | undefined;
 }
 
-/** The messages of one group that are in memory while a screen shows them. */
+/** One group's messages in memory. While no screen shows them, that is at most the newest page. */
 export class Conversation {
   readonly store = createStore<ConversationState>(() => INITIAL_STATE);
 
@@ -59,13 +60,17 @@ export class Conversation {
 
   constructor(private readonly source: ConversationSource) {}
 
-  /** Loads the newest page. The messages leave memory when the last caller closes. */
+  /** Reads the newest cached page, so that the first frame after `open` shows it. */
+  preload(): void {
+    if (!this.window && this.openCount === 0) void this.replaceWindow(Infinity);
+  }
+
   open(): Unsubscribe {
     this.openCount += 1;
     if (this.openCount === 1) void this.loadLatest();
     return () => {
       this.openCount -= 1;
-      if (this.openCount === 0) this.reset();
+      if (this.openCount === 0) this.keepNewestPage();
     };
   }
 
@@ -83,7 +88,8 @@ export class Conversation {
 
   applyMessages(messages: Message[]): void {
     // A catch-up can be of any length. Live messages always append, so that the list follows them.
-    const merge = messages.length > PAGE_SIZE ? mergeUntilFull : mergeIntoWindow;
+    const isLimited = this.openCount > 0 && messages.length > PAGE_SIZE;
+    const merge = isLimited ? mergeUntilFull : mergeIntoWindow;
     if (this.window) this.setWindow(merge(this.window, messages));
   }
 
@@ -124,6 +130,13 @@ export class Conversation {
     }
     return false;
   };
+
+  private keepNewestPage(): void {
+    const { window } = this;
+    this.reset();
+    if (window?.upperBound === Infinity) this.setWindow(window);
+    else if (window) this.preload();
+  }
 
   private startGeneration(): number {
     this.activeLoads = {};
@@ -201,7 +214,8 @@ export class Conversation {
     this.store.setState({ hasPageError: true, status: status === 'ready' ? 'ready' : 'error' });
   }
 
-  private setWindow(window: MessageWindow): void {
+  private setWindow(nextWindow: MessageWindow): void {
+    const window = this.openCount > 0 ? nextWindow : keepNewest(nextWindow, PAGE_SIZE);
     const messages = applySenderNames(window.messages, this.source.getMembers() ?? []);
     const hasOlder = window.lowerBound > 0;
     const hasNewer = window.upperBound !== Infinity;

@@ -4,7 +4,7 @@ import { applyChangedQuotes, getChangedQuotes, mergeMessage } from './messageMer
 
 /** Bounds the memory of an open chat, and the work of each change to its list. */
 const MAX_WINDOW_SIZE = 500;
-/** Well below the maximum: FlashList holds its scroll position only if the row count changes. */
+/** Well below the maximum, so that most pages remove no row. */
 const TRIMMED_WINDOW_SIZE = 300;
 
 export type Direction = 'older' | 'newer';
@@ -73,12 +73,16 @@ function keepOldest(window: MessageWindow, size: number): MessageWindow {
   return { ...window, messages, upperBound: messages.at(-1)!.sequence };
 }
 
+export function keepNewest(window: MessageWindow, size: number): MessageWindow {
+  if (window.messages.length <= size) return window;
+  const messages = window.messages.slice(-size);
+  return { ...window, messages, lowerBound: messages[0]!.sequence };
+}
+
 /** Shortens an oversized `window` to the messages at its `keptEnd`. */
 export function trimWindow(window: MessageWindow, keptEnd: Direction): MessageWindow {
   if (window.messages.length <= MAX_WINDOW_SIZE) return window;
-  if (keptEnd === 'older') return keepOldest(window, TRIMMED_WINDOW_SIZE);
-  const messages = window.messages.slice(-TRIMMED_WINDOW_SIZE);
-  return { ...window, messages, lowerBound: messages[0]!.sequence };
+  return (keptEnd === 'older' ? keepOldest : keepNewest)(window, TRIMMED_WINDOW_SIZE);
 }
 
 /** As `mergeIntoWindow`, but a full window detaches from the newest message instead of growing. */
