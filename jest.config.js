@@ -5,7 +5,6 @@ const untranspiledPackages = [
   '@react-navigation',
   '@gorhom',
   '@notifee',
-  '@shopify/flash-list',
   'nativewind',
   'standard-navigation',
   'uuid',
@@ -17,6 +16,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: [
     '<rootDir>/src/test-utils/setupJest.ts',
+    '<rootDir>/src/test-utils/simulateLayout.ts',
     '<rootDir>/src/test-utils/failOnWarnings.ts',
   ],
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },

@@ -6,6 +6,7 @@ import {
   getBubble,
   getComposer,
   getRow,
+  openChat,
   scrollMessages,
   sendNumberedTexts,
   sendText,
@@ -192,6 +193,28 @@ test.describe('with everything read', () => {
     }
 
     await page.context().setOffline(false);
+
+    await expect(getJumpButton(page)).toHaveAccessibleName(/, (5\d|60) new messages$/);
+    await expect(getNumberedBubble(page, 200)).toBeInViewport();
+  });
+
+  test('a large catch-up just after opening holds the position', async ({
+    admin,
+    theo,
+    group,
+    openApp,
+  }) => {
+    const page = await openApp(theo);
+    await openChat(page, group.name);
+    await getStableTop(getNumberedBubble(page, 200));
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.evaluate(() => window.platform.network.setOnline(false));
+    for (let number = 201; number <= 260; number++) {
+      await admin.sendText(group, formatNumberedText(number));
+    }
+
+    await openChat(page, group.name);
+    await page.evaluate(() => window.platform.network.setOnline(true));
 
     await expect(getJumpButton(page)).toHaveAccessibleName(/, (5\d|60) new messages$/);
     await expect(getNumberedBubble(page, 200)).toBeInViewport();

@@ -64,7 +64,8 @@ export async function dragBubble(
 }
 
 export async function scrollMessages(page: Page, distance: number): Promise<void> {
-  await page.getByTestId('message-list').evaluate((list, top) => list.scrollBy({ top }), distance);
+  const scrollView = page.getByTestId('message-list').locator('> :first-child');
+  await scrollView.evaluate((element, top) => element.scrollBy({ top }), distance);
 }
 
 /** Returns the text of message `number`. Lengths vary, so that rows have different heights. */

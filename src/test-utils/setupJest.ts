@@ -1,6 +1,5 @@
 // Loads only the test support that the UI libraries publish. Stand-ins for device capabilities
 // are handed in with `createFakePlatform`.
-import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { getAvatarHue, inactiveAvatarGradient } from '@shared/theme';
 import { getInitials } from '@shared/utils/getInitials';
@@ -14,6 +14,7 @@ interface AvatarProps {
   kind?: 'person' | 'group';
   size?: number;
   isInactive?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export const Avatar = memo(function Avatar({
@@ -22,6 +23,7 @@ export const Avatar = memo(function Avatar({
   kind = 'person',
   size = 40,
   isInactive = false,
+  style,
 }: AvatarProps): ReactElement {
   const { from, to } = isInactive ? inactiveAvatarGradient : getAvatarHue(id);
   const fontSize = Math.max(12, Math.round(size * 0.35));
@@ -29,12 +31,15 @@ export const Avatar = memo(function Avatar({
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * (kind === 'group' ? 0.32 : 0.5),
-        backgroundColor: to,
-      }}
+      style={[
+        {
+          width: size,
+          height: size,
+          borderRadius: size * (kind === 'group' ? 0.32 : 0.5),
+          backgroundColor: to,
+        },
+        style,
+      ]}
     >
       <Gradient from={from} to={to} />
       <Text

@@ -1,10 +1,12 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { LegendList, type LegendListRenderItemProps } from '@legendapp/list/react-native';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from './Section';
 import { useBottomPadding } from './useBottomPadding';
+
+const ESTIMATED_ROW_HEIGHT = 64;
 
 export interface CardRow {
   key: string;
@@ -38,17 +40,10 @@ function createCells({ key, title, titleTrailing, rows }: CardSection): Cell[] {
   }));
   if (title === undefined || rows.length === 0) return rowCells;
   const label = <SectionLabel title={title} trailing={titleTrailing} />;
-  return [{ key, type: 'label', content: label }, ...rowCells];
+  return [{ key, type: 'label', content: label, className: 'bg-background' }, ...rowCells];
 }
 
-function renderCell({ item, target }: ListRenderItemInfo<Cell>): ReactElement {
-  if (target === 'StickyHeader') {
-    return (
-      <View aria-hidden className="bg-background px-5">
-        {item.content}
-      </View>
-    );
-  }
+function renderCell({ item }: LegendListRenderItemProps<Cell>): ReactElement {
   return <View className={item.className}>{item.content}</View>;
 }
 
@@ -75,7 +70,11 @@ export function CardList({
   const cells = sections.flatMap(createCells);
   const labelIndices = cells.flatMap((cell, index) => (cell.type === 'label' ? [index] : []));
   return (
-    <FlashList
+    <LegendList
+      style={{ flex: 1 }}
+      recycleItems
+      showImmediately
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       data={cells}
       stickyHeaderIndices={hasStickyLabels ? labelIndices : undefined}
       renderItem={renderCell}
@@ -86,7 +85,7 @@ export function CardList({
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: useBottomPadding() }}

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { EncryptedCache } from '@platform';
@@ -84,7 +85,7 @@ export class GroupDirectory {
 
   updateGroup(groupId: string, transform: (group: Group) => Group): void {
     const group = this.getGroup(groupId);
-    const updated = group && transform(group);
+    const updated = group && replaceEqualDeep(group, transform(group));
     if (!updated || updated === group) return;
     const { groups } = this.dependencies.store.getState();
     this.setGroups(groups.map(other => (other === group ? updated : other)));
@@ -168,7 +169,8 @@ export class GroupDirectory {
     }
     // Frames overtook this response, so its count is unusable, and the local one may be outdated.
     if (listed.revision < local.revision && local.unreadCount > 0) void this.refreshGroups();
-    return mergeSummary(local, listed);
+    // What is unchanged keeps its identity, so that a refresh renders nothing again.
+    return replaceEqualDeep(local, mergeSummary(local, listed));
   }
 
   private setGroups(unsorted: Group[]): void {

@@ -84,12 +84,16 @@ export class SyncEngine {
     this.store.setState(INITIAL_STATE);
   }
 
+  getGroup(groupId: string): Group | undefined {
+    return this.directory?.getGroup(groupId);
+  }
+
   getConversation(groupId: string): Conversation {
     let conversation = this.conversations.get(groupId);
     if (!conversation) {
       conversation = new Conversation({
         getReplica: () => this.replicas.get(groupId),
-        getMembers: () => this.directory?.getGroup(groupId)?.members,
+        getMembers: () => this.getGroup(groupId)?.members,
       });
       this.conversations.set(groupId, conversation);
     }

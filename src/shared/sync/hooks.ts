@@ -21,12 +21,27 @@ function useMemberUpdates(groupId: string): void {
   useEffect(() => sync.members.watchGroup(groupId), [sync, groupId]);
 }
 
+/**
+ * Returns undefined when the user is not a member. The caller renders again only when the result of
+ * `select` changes, by shallow comparison.
+ */
+export function useGroupValue<Value>(
+  groupId: string | undefined,
+  select: (group: Group) => Value,
+): Value | undefined {
+  return useStore(
+    useServices().sync.store,
+    useShallow(({ groups }) => {
+      const group = groups.find(({ id }) => id === groupId);
+      return group && select(group);
+    }),
+  );
+}
+
 /** Returns undefined when the user is not a member. Loads `members` and keeps it current. */
 export function useGroup(groupId: string): Group | undefined {
   useMemberUpdates(groupId);
-  return useStore(useServices().sync.store, ({ groups }) =>
-    groups.find(({ id }) => id === groupId),
-  );
+  return useGroupValue(groupId, group => group);
 }
 
 export function useConversation(groupId: string): ConversationView {

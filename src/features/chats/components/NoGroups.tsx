@@ -16,10 +16,7 @@ export function NoGroups(): ReactElement {
       message={t('empty.message')}
       action={
         role === 'admin' && (
-          <Button
-            label={t('empty.manage')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Admin' })}
-          />
+          <Button label={t('empty.manage')} onPress={() => navigation.navigate('NewGroup')} />
         )
       }
     />

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { LegendList } from '@legendapp/list/react-native';
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, OTHER_USER_ID, OWN_USER_ID } from '@test-utils/FakeChatServer';
@@ -68,10 +68,7 @@ test('a message queued offline moves its group to the top', async () => {
     harness.services.outbox.enqueueMessage({ groupId: 'family', text: 'flour' }),
   );
 
-  expect(screen.UNSAFE_getByType(FlashList).props.data).toMatchObject([
-    { id: 'family' },
-    { id: 'cousins' },
-  ]);
+  expect(screen.UNSAFE_getByType(LegendList).props.data).toEqual(['family', 'cousins']);
 });
 
 test('a refused message is shown as not sent', async () => {

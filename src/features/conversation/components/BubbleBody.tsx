@@ -9,7 +9,7 @@ import { getMessagePreview } from '@shared/utils/getMessagePreview';
 import { type DeliveryState, getDeliveryState } from '../services/messageContent';
 import { getTextDirection } from '../services/messageText';
 import { getRowMessage, type MessageRow } from '../services/RowBuilder';
-import { translateRowText as t } from '../services/translateRowText';
+import { getRowLabels, translateRowText as t } from '../services/translateRowText';
 import { MessageText } from './MessageText';
 
 /** The width of a delivery icon and its gap, in digits. */
@@ -54,7 +54,7 @@ export function BubbleBody({
   const timeDigitCount =
     `${editedText || ''}${time}`.length + (deliveryState ? ICON_DIGIT_COUNT : 0);
   const labelParts = [
-    row.isOwn ? t('you') : message?.senderName,
+    row.isOwn ? getRowLabels().you : message?.senderName,
     deletionText || text,
     editedText,
     time,

@@ -1,13 +1,16 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import { Text } from '@shared/components';
 import { getAvatarHue, useTheme } from '@shared/theme';
 
 import { getRowMessage, type MessageRow } from '../services/RowBuilder';
 
-interface BubbleFrameProps {
+interface BubbleFrameProps extends Pick<
+  PressableProps,
+  'onPress' | 'onLongPress' | 'delayLongPress'
+> {
   row: MessageRow;
   /** Shows the sender's name on another member's bubble. */
   hasName: boolean;
@@ -17,13 +20,23 @@ interface BubbleFrameProps {
 }
 
 /** The shape and fill of a bubble. Its padding is 4, so text inside adds 8 more at each side. */
-export function BubbleFrame({ row, hasName, isOnSheet, children }: BubbleFrameProps): ReactElement {
+export function BubbleFrame({
+  row,
+  hasName,
+  isOnSheet,
+  children,
+  ...pressProps
+}: BubbleFrameProps): ReactElement {
   const { scheme } = useTheme();
   const otherFill = isOnSheet ? 'bg-fill' : 'bg-bubble-other';
   return (
-    <View
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      {...pressProps}
       className={clsx(
-        'rounded-card p-1',
+        'max-w-full rounded-card p-1',
+        !isOnSheet && 'active:opacity-90',
         row.isOwn ? 'rounded-br-md bg-bubble-own' : ['rounded-tl-md', otherFill],
       )}
     >
@@ -38,6 +51,6 @@ export function BubbleFrame({ row, hasName, isOnSheet, children }: BubbleFramePr
         </Text>
       )}
       {children}
-    </View>
+    </Pressable>
   );
 }

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { Group } from '@shared/api';
 import { Avatar, IconButton, ScreenHeader, Text } from '@shared/components';
 import { useAppNavigation } from '@shared/navigation';
 import { useTypists } from '@shared/realtime';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
-function Subtitle({ group }: { group: Group }): ReactElement {
+import type { ChatGroup } from '../hooks/useChatGroup';
+
+function Subtitle({ group }: { group: ChatGroup }): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const typistNames = useTypists(group.id).map(typist => typist.displayName);
   const [first, second] = typistNames;
@@ -23,13 +25,18 @@ function Subtitle({ group }: { group: Group }): ReactElement {
   }
 
   return (
-    <Text variant="caption" color={first ? 'primary' : 'textSecondary'} numberOfLines={1}>
+    <Text
+      variant="caption"
+      color={first ? 'primary' : 'textSecondary'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
       {getText()}
     </Text>
   );
 }
 
-export function ChatHeader({ group }: { group: Group }): ReactElement {
+export function ChatHeader({ group }: { group: ChatGroup }): ReactElement {
   const { t } = useTranslation('conversation');
   const navigation = useAppNavigation();
   const groupId = group.id;
@@ -51,7 +58,7 @@ export function ChatHeader({ group }: { group: Group }): ReactElement {
       >
         <Avatar id={groupId} name={group.name} kind="group" />
         <View className="flex-1">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {group.name}
           </Text>
           <Subtitle group={group} />

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AttachButton } from '@features/media';
-import type { Group } from '@shared/api';
 import {
   DiscardChangesGuard,
   IconButton,
   Text,
   TextInput,
   type TextInputHandle,
+  useAnnouncement,
 } from '@shared/components';
 import { toQuote } from '@shared/sync';
 import { MAX_TEXT_LENGTH } from '@shared/utils/textLength';
 
+import type { ChatGroup } from '../hooks/useChatGroup';
 import { useComposer } from '../hooks/useComposer';
 import { ComposerBanner } from './ComposerBanner';
 import { getDirectionStyle } from './MessageText';
@@ -23,6 +24,7 @@ const MIN_LENGTH_WITH_COUNTER = MAX_TEXT_LENGTH - 200;
 function LengthCounter({ length }: { length: number }): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const isTooLong = length > MAX_TEXT_LENGTH;
+  useAnnouncement(isTooLong ? t('common:errors.text_too_long') : null);
   return (
     <View className="flex-row justify-end gap-3 px-1">
       {isTooLong && (
@@ -38,7 +40,7 @@ function LengthCounter({ length }: { length: number }): ReactElement {
 }
 
 interface ComposerProps {
-  group: Group;
+  group: ChatGroup;
   inputRef: Ref<TextInputHandle>;
 }
 
@@ -46,7 +48,7 @@ export const Composer = memo(function Composer({ group, inputRef }: ComposerProp
   const { t } = useTranslation('conversation');
   const composer = useComposer(group.id);
   const { editedMessage, replyTo } = composer;
-  const isReplyToSelf = replyTo?.senderId === group.membership.userId;
+  const isReplyToSelf = replyTo?.senderId === group.userId;
 
   return (
     // With large text above a keyboard, the banner gives up its height first, then the input.
@@ -98,7 +100,7 @@ export const Composer = memo(function Composer({ group, inputRef }: ComposerProp
           onPress={composer.submitText}
         />
       </View>
-      <DiscardChangesGuard hasChanges={composer.hasUnsavedEdit} />
+      {editedMessage && <DiscardChangesGuard hasChanges={composer.hasUnsavedEdit} />}
     </View>
   );
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Quote } from '@shared/api';
-import { Icon, IconButton, type IconName, Text } from '@shared/components';
+import { Icon, IconButton, type IconName, Text, useAnnouncement } from '@shared/components';
 
 import { QuoteText } from './MessageQuote';
 
@@ -22,11 +22,9 @@ export function ComposerBanner({
   cancelLabel,
   onCancel,
 }: ComposerBannerProps): ReactElement {
+  useAnnouncement(title);
   return (
-    <View
-      aria-live="polite"
-      className="shrink-[100] flex-row items-center gap-3 overflow-hidden rounded-input bg-card pl-3.5"
-    >
+    <View className="shrink-[100] flex-row items-center gap-3 overflow-hidden rounded-input bg-card pl-3.5">
       <Icon name={icon} />
       <View className="flex-1 py-1.5">
         <Text variant="secondaryStrong" color="primary" numberOfLines={1}>

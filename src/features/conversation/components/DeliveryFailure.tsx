@@ -41,7 +41,7 @@ export function DeliveryFailure({ entry, rowKey }: DeliveryFailureProps): ReactE
   const { outbox } = useServices();
   const { actions } = useChatContext();
   return (
-    <View className="-my-1 max-w-full flex-row gap-1">
+    <View className="-my-1 max-w-full flex-row flex-wrap justify-end gap-x-1">
       {entry.state === 'rejected' ? (
         <FailureButton
           isError

@@ -3,19 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountBadge, Icon, PressableScale, Text } from '@shared/components';
-import { useTheme } from '@shared/theme';
+import { useGroupValue } from '@shared/sync';
+
+import { useChatContext } from '../hooks/useChatContext';
+
+const SHADOW_STYLE = { boxShadow: '0 2px 12px rgba(0, 0, 0, 0.22)' };
 
 interface JumpToLatestButtonProps {
-  newMessageCount: number;
+  /** Near the end of the list, the button appears only for unread messages. */
+  isFar: boolean;
   onPress: () => void;
 }
 
 export const JumpToLatestButton = memo(function JumpToLatestButton({
-  newMessageCount: count,
+  isFar,
   onPress,
-}: JumpToLatestButtonProps): ReactElement {
+}: JumpToLatestButtonProps): ReactElement | null {
   const { t } = useTranslation('conversation');
-  const { colors } = useTheme();
+  const count = useGroupValue(useChatContext().groupId, group => group.unreadCount) ?? 0;
+  if (!isFar && count === 0) return null;
   return (
     <PressableScale
       aria-label={count > 0 ? t('list.jumpToLatestWithCount', { count }) : t('list.jumpToLatest')}
@@ -23,14 +29,14 @@ export const JumpToLatestButton = memo(function JumpToLatestButton({
       className="absolute bottom-3 right-3"
     >
       <View
-        className="min-h-11 flex-row items-center gap-2 rounded-full bg-primary px-4"
-        style={{ boxShadow: `0 4px 18px ${colors.glow}` }}
+        className="min-h-11 flex-row items-center gap-2 rounded-full border border-fill-strong bg-card px-4"
+        style={SHADOW_STYLE}
       >
-        <Icon name="arrow-down" size={18} color="onPrimary" />
-        <Text variant="secondaryStrong" color="onPrimary">
+        <Icon name="arrow-down" size={18} />
+        <Text variant="secondaryStrong" color="primary">
           {t('list.jumpToLatest')}
         </Text>
-        {count > 0 && <CountBadge count={count} isMuted />}
+        {count > 0 && <CountBadge count={count} />}
       </View>
     </PressableScale>
   );

@@ -18,7 +18,7 @@ export function MessageListSkeleton(): ReactElement {
       <Skeleton>
         <View className="gap-2.5 p-3">
           {SKELETON_BUBBLES.map(shape => (
-            <View key={shape} className={clsx('rounded-card bg-fill-strong', shape)} />
+            <View key={shape} className={clsx('rounded-card bg-bubble-other', shape)} />
           ))}
         </View>
       </Skeleton>

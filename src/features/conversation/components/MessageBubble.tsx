@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { MessageAttachment } from '@features/media';
 import { useServices } from '@shared/services';
@@ -49,37 +48,34 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactElement {
   }
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
+    <BubbleFrame
+      row={row}
+      hasName={row.isRunStart}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={handlePress}
       onLongPress={handleLongPress}
-      className="max-w-full active:opacity-90"
     >
-      <BubbleFrame row={row} hasName={row.isRunStart}>
-        {quote && (
-          <MessageQuote
-            quote={quote}
-            userId={userId}
-            isInOwnBubble={isOwn}
-            onPress={() => showMessage(quote.sequence)}
-            onLongPress={handleLongPress}
-          />
-        )}
-        {hasAttachment ? (
-          <MessageAttachment
-            content={content}
-            isOwn={isOwn}
-            hasHeader={row.isRunStart && !isOwn && !quote}
-            longPressDelayMs={LONG_PRESS_DELAY_MS}
-            onLongPress={handleLongPress}
-            renderBody={renderBody}
-          />
-        ) : (
-          renderBody(false)
-        )}
-      </BubbleFrame>
-    </Pressable>
+      {quote && (
+        <MessageQuote
+          quote={quote}
+          userId={userId}
+          isInOwnBubble={isOwn}
+          onPress={() => showMessage(quote.sequence)}
+          onLongPress={handleLongPress}
+        />
+      )}
+      {hasAttachment ? (
+        <MessageAttachment
+          content={content}
+          isOwn={isOwn}
+          hasHeader={row.isRunStart && !isOwn && !quote}
+          longPressDelayMs={LONG_PRESS_DELAY_MS}
+          onLongPress={handleLongPress}
+          renderBody={renderBody}
+        />
+      ) : (
+        renderBody(false)
+      )}
+    </BubbleFrame>
   );
 }

@@ -1,6 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { LegendList, type LegendListRenderItemProps } from '@legendapp/list/react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import type { ConversationView } from '@shared/sync';
@@ -18,15 +18,16 @@ import { DaySeparator, UnreadDivider } from './Separators';
 
 /** In list heights from either end. */
 const PREFETCH_THRESHOLD = 2;
-/** In dp beyond each end of the viewport, where rows are mounted ahead of scrolling. */
+/** In dp beyond the viewport, where rows are mounted ahead of scrolling. */
 const DRAW_DISTANCE = 250;
-/** For 100 ms after its first layout, FlashList loses its position if rows are prepended. */
-const INITIAL_SCROLL_MS = 150;
+/** Covers the screen's transition, during which only the visible rows are mounted. */
+const OPENING_MS = 300;
+const ESTIMATED_ROW_HEIGHT = 80;
 /** Leaves the end of the previous message visible above the opening position. */
-const INITIAL_SCROLL_PARAMS = { viewOffset: -64 };
+const INITIAL_VIEW_OFFSET = 64;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
 
-function renderRow({ item: row }: ListRenderItemInfo<Row>): ReactElement {
+function renderRow({ item: row }: LegendListRenderItemProps<Row>): ReactElement {
   if (row.type === 'day') return <DaySeparator dayStartMs={row.dayStartMs} />;
   if (row.type === 'unread') return <UnreadDivider count={row.count} />;
   return <MessageRowView row={row} />;
@@ -36,70 +37,62 @@ function getRowKey(row: Row): string {
   return row.key;
 }
 
-/** Rows of one type have similar views and heights, and recycle each other. */
+/** Rows of one type have the same views, so recycling one mounts and unmounts nothing. */
 function getRowType(row: Row): string {
-  return row.type === 'message' ? row.content.kind : row.type;
+  if (row.type !== 'message') return row.type;
+  return `${row.content.kind}/${row.isOwn ? 'own' : row.isRunStart}`;
 }
 
 interface MessageListProps {
   rows: Row[];
   conversation: ConversationView;
   target: ScrollTarget;
-  unreadCount: number;
 }
 
-export function MessageList({
-  rows,
-  conversation,
-  target,
-  unreadCount,
-}: MessageListProps): ReactElement {
+export function MessageList({ rows, conversation, target }: MessageListProps): ReactElement {
   const { hasOlder, hasNewer, hasPageError, loadOlder, loadNewer } = conversation;
+  const { listRef, initialIndex } = target;
   const isScreenActive = useIsScreenActive();
-  const { position, updatePosition, handleLayout } = useScrollPosition(
-    target.listRef,
-    isScreenActive,
-  );
-  const isLargeBatch = useIsLargeBatch(rows, updatePosition);
-  const followsNewMessages = isScreenActive && !hasNewer && !isLargeBatch;
+  const isLargeBatch = useIsLargeBatch(rows);
+  const isFollowingPaused = isLargeBatch || hasNewer || !isScreenActive;
+  const { position, updatePosition } = useScrollPosition(listRef, rows, isFollowingPaused);
   const reportVisibleRows = useReadMarker(isScreenActive && !target.isLocating);
-  const positionConfig = useMemo(
-    () => ({
-      startRenderingFromBottom: true,
-      animateAutoScrollToBottom: false,
-      autoscrollToBottomThreshold: followsNewMessages ? END_THRESHOLD : undefined,
-    }),
-    [followsNewMessages],
-  );
-  const [canPrepend, setCanPrepend] = useState(false);
-  const handleLoad = useDebouncedCallback(() => setCanPrepend(true), INITIAL_SCROLL_MS);
-  const canJump = hasNewer || position === 'far' || (position === 'near' && unreadCount > 0);
+  const [isOpening, setIsOpening] = useState(true);
+  const handleLoad = useDebouncedCallback(() => setIsOpening(false), OPENING_MS);
 
   return (
-    <View className="flex-1" onLayout={handleLayout}>
-      <FlashList
-        ref={target.listRef}
-        testID="message-list"
+    <View testID="message-list" className="flex-1">
+      <LegendList
+        ref={listRef}
+        style={styles.list}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        drawDistance={DRAW_DISTANCE}
-        initialScrollIndex={target.initialIndex}
-        initialScrollIndexParams={
-          target.initialIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS
-        }
-        maintainVisibleContentPosition={positionConfig}
+        recycleItems
+        showImmediately
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        drawDistance={isOpening ? 0 : DRAW_DISTANCE}
         onLoad={handleLoad}
-        onStartReached={hasOlder && canPrepend ? loadOlder : undefined}
+        alignItemsAtEnd
+        // While this is set, Legend List scrolls to appended rows even if following is paused.
+        initialScrollAtEnd={initialIndex === undefined && isOpening && !isLargeBatch}
+        initialScrollIndex={
+          initialIndex === undefined
+            ? undefined
+            : { index: initialIndex, viewOffset: INITIAL_VIEW_OFFSET }
+        }
+        maintainVisibleContentPosition
+        maintainScrollAtEnd={!isFollowingPaused}
+        maintainScrollAtEndThreshold={END_THRESHOLD}
+        onStartReached={hasOlder ? loadOlder : undefined}
         onStartReachedThreshold={PREFETCH_THRESHOLD}
         onEndReached={hasNewer ? loadNewer : undefined}
         onEndReachedThreshold={PREFETCH_THRESHOLD}
         onScroll={updatePosition}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) => {
-          // FlashList reports after a delay, by which time an index may have no item.
-          reportVisibleRows(viewableItems.map(({ item }) => item).filter(Boolean));
+          reportVisibleRows(viewableItems.map(({ item }) => item));
           updatePosition();
         }}
         keyboardShouldPersistTaps="handled"
@@ -110,21 +103,29 @@ export function MessageList({
             onRetry={loadOlder}
           />
         }
+        ListFooterComponentStyle={hasNewer ? styles.pagingFooter : styles.footer}
         ListFooterComponent={
           hasNewer ? (
-            <View className="pb-16">
-              <PageStatus
-                isLoading={conversation.isLoadingNewer}
-                hasError={hasPageError}
-                onRetry={loadNewer}
-              />
-            </View>
+            <PageStatus
+              isLoading={conversation.isLoadingNewer}
+              hasError={hasPageError}
+              onRetry={loadNewer}
+            />
           ) : (
-            <View className="h-3" />
+            <></>
           )
         }
       />
-      {canJump && <JumpToLatestButton newMessageCount={unreadCount} onPress={target.showLatest} />}
+      {(hasNewer || position !== 'end') && (
+        <JumpToLatestButton isFar={hasNewer || position === 'far'} onPress={target.showLatest} />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  footer: { height: 12 },
+  /** Keeps the page status above "Jump to latest". */
+  pagingFooter: { paddingBottom: 64 },
+});

@@ -1,6 +1,5 @@
-import { clsx } from 'clsx';
 import { memo, type ReactElement, useCallback } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Avatar } from '@shared/components';
@@ -16,8 +15,7 @@ import { RowHighlight } from './RowHighlight';
 import { SwipeToReply } from './SwipeToReply';
 
 const AVATAR_SIZE = 30;
-/** Aligns a bubble without an avatar: the avatar's width and the row's gap. */
-const AVATAR_INDENT = { marginLeft: AVATAR_SIZE + 8 };
+const RUN_GAP = 10;
 
 export const MessageRowView = memo(function MessageRowView({
   row,
@@ -32,29 +30,35 @@ export const MessageRowView = memo(function MessageRowView({
   const startReply = useCallback(() => message && actions.startReply(message), [actions, message]);
 
   return (
-    <View role="article" className={isRunStart ? 'pt-2.5' : 'pt-0.5'}>
-      <SwipeToReply
-        isEnabled={canPost && message?.deletedAt === null}
-        onReply={startReply}
-        entranceProgress={entranceProgress}
-      >
-        {isHighlighted && <RowHighlight />}
-        <View className={clsx('flex-row gap-2 px-3', isOwn && 'justify-end')}>
-          {!isOwn && isRunStart && message && (
-            <Avatar id={row.senderId} name={message.senderName} size={AVATAR_SIZE} />
-          )}
-          <View
-            className={clsx('max-w-[78%] shrink', isOwn ? 'items-end' : 'items-start')}
-            style={!isOwn && !isRunStart && AVATAR_INDENT}
-          >
-            <MessageBubble row={row} />
-            {message && <ReactionChips message={message} rowKey={row.key} />}
-            {isOutboxEntry(content) && content.state !== 'pending' && (
-              <DeliveryFailure entry={content} rowKey={row.key} />
-            )}
-          </View>
-        </View>
-      </SwipeToReply>
-    </View>
+    <SwipeToReply
+      isEnabled={canPost && message?.deletedAt === null}
+      onReply={startReply}
+      entranceProgress={entranceProgress}
+      style={[isOwn ? styles.ownRow : styles.otherRow, isRunStart ? styles.runStart : styles.inRun]}
+    >
+      {isHighlighted && <RowHighlight top={isRunStart ? RUN_GAP : 0} />}
+      {!isOwn && isRunStart && message && (
+        <Avatar
+          id={row.senderId}
+          name={message.senderName}
+          size={AVATAR_SIZE}
+          style={styles.avatar}
+        />
+      )}
+      <MessageBubble row={row} />
+      {message && <ReactionChips message={message} rowKey={row.key} />}
+      {isOutboxEntry(content) && content.state !== 'pending' && (
+        <DeliveryFailure entry={content} rowKey={row.key} />
+      )}
+    </SwipeToReply>
   );
+});
+
+// The paddings leave a bubble at most about three quarters of the width.
+const styles = StyleSheet.create({
+  ownRow: { alignItems: 'flex-end', paddingLeft: '24%', paddingRight: 12 },
+  otherRow: { alignItems: 'flex-start', paddingLeft: AVATAR_SIZE + 20, paddingRight: '14%' },
+  runStart: { paddingTop: RUN_GAP },
+  inRun: { paddingTop: 2 },
+  avatar: { position: 'absolute', top: RUN_GAP, left: 12 },
 });

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Group } from '@shared/api';
+import { useGroupValue } from '@shared/sync';
 
 import { useChatContext } from '../hooks/useChatContext';
 import { isDeleted } from '../services/messageContent';
@@ -11,8 +11,14 @@ import { DeletionSheet } from './DeletionSheet';
 import { ReactionsSheet } from './ReactionsSheet';
 
 /** The sheets that all rows share. Each follows its message, and closes when that is deleted. */
-export function MessageSheets({ group, rows }: { group: Group; rows: Row[] }): ReactElement {
-  const sheet = useStore(useChatContext().store, state => state.sheet);
+export function MessageSheets({ rows }: { rows: Row[] }): ReactElement | null {
+  const { groupId, store } = useChatContext();
+  const sheet = useStore(store, state => state.sheet);
+  const group = useGroupValue(groupId, current => current);
+  const [hasOpened, setHasOpened] = useState(false);
+  if (sheet && !hasOpened) setHasOpened(true);
+  if (!hasOpened || !group) return null;
+
   const match = sheet && rows.find(({ key }) => key === sheet.rowKey);
   const row = match?.type === 'message' && !isDeleted(match.content) ? match : undefined;
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { Text } from '@shared/components';
 
@@ -9,12 +9,16 @@ import { getTextDirection, isShortEmojiSequence, splitLinks } from '../services/
 const FIGURE_SPACE = '\u2007';
 /** Ends the line, so that the spaces before it are not trimmed. */
 const ZERO_WIDTH_SPACE = '\u200b';
-const LARGE_EMOJI_STYLE: TextStyle = { fontSize: 40, lineHeight: 50 };
+
+const styles = StyleSheet.create({
+  ltr: { writingDirection: 'ltr', textAlign: 'left' },
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
+  largeEmoji: { fontSize: 40, lineHeight: 50 },
+});
 
 /** Aligns users' text by its own direction, whatever the language of the app. */
 export function getDirectionStyle(text: string): TextStyle {
-  const writingDirection = getTextDirection(text);
-  return { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' };
+  return styles[getTextDirection(text)];
 }
 
 interface MessageTextProps {
@@ -40,7 +44,7 @@ export function MessageText({
       color={isOwn ? 'onBubbleOwn' : 'text'}
       numberOfLines={maxLineCount}
       className="max-w-full shrink grow"
-      style={[getDirectionStyle(text), isShortEmojiSequence(text) && LARGE_EMOJI_STYLE]}
+      style={[getDirectionStyle(text), isShortEmojiSequence(text) && styles.largeEmoji]}
     >
       {splitLinks(text).map(({ text: segmentText, url }, index) =>
         url && onLinkPress ? (

@@ -7,9 +7,10 @@ import { useTheme } from '@shared/theme';
 import { useChatContext } from '../hooks/useChatContext';
 
 const HIGHLIGHT_DURATION_MS = 2500;
+const OVERHANG = 3;
 
-/** Tints the row that a quote or search result led to, then clears `highlightedSequence`. */
-export function RowHighlight(): ReactElement {
+/** Tints the row from `top` down after a quote or search result led to it, for a limited time. */
+export function RowHighlight({ top }: { top: number }): ReactElement {
   const { colors } = useTheme();
   const { store } = useChatContext();
   useEffect(() => {
@@ -23,11 +24,11 @@ export function RowHighlight(): ReactElement {
     <Animated.View
       testID="row-highlight"
       entering={FadeIn.duration(180)}
-      style={[styles.highlight, { backgroundColor: colors.glow }]}
+      style={[styles.highlight, { top: top - OVERHANG, backgroundColor: colors.glow }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  highlight: { position: 'absolute', top: -3, bottom: -3, left: 0, right: 0 },
+  highlight: { position: 'absolute', bottom: -OVERHANG, left: 0, right: 0 },
 });

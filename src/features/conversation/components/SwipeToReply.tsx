@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -23,7 +23,11 @@ const VERTICAL_TOLERANCE = 10;
 function ReplyIndicator({ offset }: { offset: SharedValue<number> }): ReactElement {
   const style = useAnimatedStyle(() => {
     const progress = clamp(offset.get() / REPLY_THRESHOLD, 0, 1);
-    return { opacity: progress, transform: [{ scale: 0.6 + 0.4 * progress }] };
+    return {
+      opacity: progress,
+      // Cancels the row's translation.
+      transform: [{ translateX: -offset.get() }, { scale: 0.6 + 0.4 * progress }],
+    };
   });
   return (
     <Animated.View style={[styles.indicator, style]}>
@@ -39,14 +43,16 @@ interface SwipeToReplyProps {
   onReply: () => void;
   /** Below 1, fades and lowers the children. One animated view per row serves both effects. */
   entranceProgress: SharedValue<number>;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Calls `onReply` when the user releases its children past `REPLY_THRESHOLD` to the right. */
+/** A row's view. Calls `onReply` when the user releases it past `REPLY_THRESHOLD` to the right. */
 export function SwipeToReply({
   isEnabled,
   onReply,
   entranceProgress,
+  style,
   children,
 }: SwipeToReplyProps): ReactElement {
   const { haptics } = usePlatform();
@@ -88,10 +94,10 @@ export function SwipeToReply({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <Animated.View role="article" style={[style, offsetStyle]}>
         {isSwiping && <ReplyIndicator offset={offset} />}
-        <Animated.View style={offsetStyle}>{children}</Animated.View>
-      </View>
+        {children}
+      </Animated.View>
     </GestureDetector>
   );
 }

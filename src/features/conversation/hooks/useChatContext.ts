@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { Emoji, Message, Reaction } from '@shared/api';
+import type { Message, Reaction } from '@shared/api';
 import { useRequiredContext } from '@shared/hooks';
 
 import { applyReaction } from '../services/reactions';
@@ -10,10 +10,9 @@ import type { MessageActions } from './useMessageActions';
 
 /** Every row re-renders when this value changes, so it holds nothing that changes per message. */
 export interface ChatContextValue {
+  groupId: string;
   userId: string;
   canPost: boolean;
-  /** The screen reader action of each emoji, translated once for all rows. */
-  reactionLabels: { emoji: Emoji; label: string }[];
   store: ChatStore;
   actions: MessageActions;
   showMessage(sequence: number): void;

@@ -16,21 +16,12 @@ function listIncomingSequences(rows: Row[], limit: number): number[] {
   return sequences;
 }
 
-/**
- * True for the one render that appends more than `MAX_FOLLOWED_COUNT` incoming messages, as a
- * catch-up does. `onCommit` is called after that render.
- */
-export function useIsLargeBatch(rows: Row[], onCommit: () => void): boolean {
+/** True for the render that appends more than `MAX_FOLLOWED_COUNT` incoming messages. */
+export function useIsLargeBatch(rows: Row[]): boolean {
   const sequences = listIncomingSequences(rows, MAX_FOLLOWED_COUNT + 1);
   const newestSequence = sequences[0] ?? 0;
   const [committedSequence, setCommittedSequence] = useState(newestSequence);
-  const isLargeBatch = (sequences[MAX_FOLLOWED_COUNT] ?? 0) > committedSequence;
-
-  const commitSequence = useEffectEvent((sequence: number) => {
-    if (isLargeBatch) onCommit();
-    setCommittedSequence(sequence);
-  });
+  const commitSequence = useEffectEvent(setCommittedSequence);
   useEffect(() => commitSequence(newestSequence), [newestSequence]);
-
-  return isLargeBatch;
+  return (sequences[MAX_FOLLOWED_COUNT] ?? 0) > committedSequence;
 }

@@ -2,9 +2,11 @@ import { useMemo, useState } from 'react';
 
 import type { Group } from '@shared/api';
 import { useOutboxEntries } from '@shared/outbox';
+import { useServices } from '@shared/services';
 import type { ConversationView } from '@shared/sync';
 
 import { type Row, RowBuilder, type UnreadRange } from '../services/RowBuilder';
+import type { ChatGroup } from './useChatGroup';
 
 interface Rows {
   rows: Row[];
@@ -13,13 +15,19 @@ interface Rows {
   outboxCount: number;
 }
 
-export function useRows(group: Group, { messages, hasOlder, hasNewer }: ConversationView): Rows {
-  const { userId, lastReadSequence } = group.membership;
+function getUnreadRange(group: Group | undefined): UnreadRange | null {
+  if (!group?.unreadCount) return null;
+  return { lastReadSequence: group.membership.lastReadSequence, count: group.unreadCount };
+}
+
+export function useRows(
+  group: ChatGroup,
+  { messages, hasOlder, hasNewer }: ConversationView,
+): Rows {
+  const { sync } = useServices();
   const entries = useOutboxEntries(group.id);
-  const [builder] = useState(() => new RowBuilder(userId));
-  const [unread, setUnread] = useState(
-    group.unreadCount > 0 ? { lastReadSequence, count: group.unreadCount } : null,
-  );
+  const [builder] = useState(() => new RowBuilder(group.userId));
+  const [unread, setUnread] = useState(() => getUnreadRange(sync.getGroup(group.id)));
   const [outboxCount, setOutboxCount] = useState(entries.length);
   if (entries.length !== outboxCount) {
     setOutboxCount(entries.length);

@@ -1,4 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,7 @@ interface ScrollTargetOptions {
 }
 
 export interface ScrollTarget {
-  listRef: RefObject<FlashListRef<Row> | null>;
+  listRef: RefObject<LegendListRef | null>;
   /** Changes when the list must mount again at `initialIndex`, as after loading a distant page. */
   listKey: string;
   /** Undefined starts the list at its end. */
@@ -49,7 +49,7 @@ export function useScrollTarget({
   store,
 }: ScrollTargetOptions): ScrollTarget {
   const { t } = useTranslation('conversation');
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const listRef = useRef<LegendListRef>(null);
   const [{ anchor, mountCount }, setMount] = useState<{ anchor: Anchor; mountCount: number }>({
     anchor: routeParams.targetSequence ?? (unread ? 'unread' : 'latest'),
     mountCount: 0,
@@ -67,7 +67,7 @@ export function useScrollTarget({
 
   const showMessage = useCallback(
     async (sequence: number) => {
-      const index = findAnchorIndex(listRef.current?.props.data ?? [], sequence);
+      const index = findAnchorIndex(listRef.current?.getState().data ?? [], sequence);
       if (index >= 0) {
         void listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
       } else if (await loadAround(sequence)) {
@@ -85,8 +85,8 @@ export function useScrollTarget({
     if (hasNewer) {
       await loadLatest();
       remountList('latest');
-    } else {
-      listRef.current?.scrollToEnd({ animated: false });
+    } else if (!listRef.current?.getState().isFollowingEnd) {
+      await listRef.current?.scrollToEnd({ animated: false });
     }
   }, [hasNewer, loadLatest, remountList]);
 

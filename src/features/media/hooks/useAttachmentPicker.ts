@@ -22,7 +22,7 @@ interface AttachmentPicker {
 }
 
 /** Opens a picker, and then the preview of what the user chose. */
-export function useAttachmentPicker(group: Group): AttachmentPicker {
+export function useAttachmentPicker(group: Pick<Group, 'id' | 'allowedMedia'>): AttachmentPicker {
   const platform = usePlatform();
   const navigation = useAppNavigation();
   const isMountedRef = useRef(false);

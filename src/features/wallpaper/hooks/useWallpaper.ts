@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { usePlatform } from '@shared/hooks';
 import { usePreference } from '@shared/preferences';
-import { useGroups } from '@shared/sync';
+import { useGroupValue } from '@shared/sync';
 import { type WallpaperPreset, wallpaperPresets } from '@shared/theme';
 
 import { getPhotoUri } from '../services/wallpaperPhotos';
@@ -35,7 +35,7 @@ function usePhotoUri(groupId?: string): string | null {
 
 /** Returns the preset stored on the user's membership of `groupId`, if this app knows it. */
 export function useGroupPreset(groupId?: string): WallpaperPreset | undefined {
-  const storedName = useGroups().groups.find(({ id }) => id === groupId)?.membership.wallpaper;
+  const storedName = useGroupValue(groupId, group => group.membership.wallpaper);
   return presetNames.find(name => name === storedName);
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,8 +8,14 @@ import { Button, IconButton, PermissionSheet, Sheet, Spinner, Text } from '@shar
 import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import { AttachSheet } from './AttachSheet';
 
+interface AttachButtonProps {
+  group: Pick<Group, 'id' | 'allowedMedia' | 'retentionDays'>;
+}
+
 /** The composer's + button with its sheets. It is absent when `group` allows no media. */
-export function AttachButton({ group }: { group: Group }): ReactElement | null {
+export const AttachButton = memo(function AttachButton({
+  group,
+}: AttachButtonProps): ReactElement | null {
   const { t } = useTranslation('media');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { isBusy, request, outcome, startPicking, clearOutcome } = useAttachmentPicker(group);
@@ -54,4 +60,4 @@ export function AttachButton({ group }: { group: Group }): ReactElement | null {
       </Sheet>
     </>
   );
-}
+});

@@ -22,7 +22,7 @@ const options = [
 ] as const satisfies (PickRequest & { name: string; icon: IconName })[];
 
 interface AttachSheetProps {
-  group: Group;
+  group: Pick<Group, 'allowedMedia' | 'retentionDays'>;
   isOpen: boolean;
   onClose: () => void;
   onSelect: (request: PickRequest) => void;

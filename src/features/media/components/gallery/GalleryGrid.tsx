@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { LegendList, type LegendListRenderItemProps } from '@legendapp/list/react-native';
 import { type ReactElement, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -51,7 +51,7 @@ function GridCell({ message }: { message: MediaMessage }): ReactElement {
   );
 }
 
-function renderRow({ item, index }: ListRenderItemInfo<GridRow>): ReactElement {
+function renderRow({ item, index }: LegendListRenderItemProps<GridRow>): ReactElement {
   if ('month' in item) {
     return (
       <View className={index === 0 ? 'pt-0' : 'pt-4'}>
@@ -75,7 +75,10 @@ function renderRow({ item, index }: ListRenderItemInfo<GridRow>): ReactElement {
 
 export function GalleryGrid({ gallery: { items, query } }: { gallery: Gallery }): ReactElement {
   return (
-    <FlashList
+    <LegendList
+      style={{ flex: 1 }}
+      recycleItems
+      showImmediately
       data={useMemo(() => createRows(items), [items])}
       renderItem={renderRow}
       keyExtractor={row => row.key}
@@ -83,7 +86,7 @@ export function GalleryGrid({ gallery: { items, query } }: { gallery: Gallery })
       ListFooterComponent={<PageFooter query={query} />}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={false}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: useBottomPadding() }}
     />
   );
