@@ -12,6 +12,8 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
   subtitle?: ReactNode;
+  /** Truncates a subtitle that has no spaces to wrap at, such as an e-mail address. */
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** A badge or a value. It moves under the text when both do not fit side by side. */
   detail?: ReactNode;
@@ -25,6 +27,7 @@ export function ListRow({
   title,
   titleColor = 'text',
   subtitle,
+  subtitleLineCount,
   leading,
   detail,
   onPress,
@@ -40,7 +43,7 @@ export function ListRow({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="secondary" color="textSecondary">
+            <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           )}

@@ -13,6 +13,7 @@ interface OptionRowProps {
   role: 'radio' | 'checkbox';
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   isSelected: boolean;
   onPress: () => void;

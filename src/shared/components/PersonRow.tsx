@@ -30,6 +30,7 @@ export function PersonRow({ userId, person, subtitle, onPress }: PersonRowProps)
     <ListRow
       title={usePersonName(userId, displayName)}
       subtitle={subtitle}
+      subtitleLineCount={1}
       leading={<Avatar id={userId} name={displayName} isInactive={isDeactivated} />}
       detail={badge}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { GroupMember, MemberPermissions } from '@shared/api';
 import { Avatar, Switch, Text } from '@shared/components';
 import { usePersonName } from '@shared/hooks';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
 const COLUMN_CLASSES = 'w-[62px] items-center';
 
@@ -16,7 +17,12 @@ export function PermissionHeadings({ hasPostColumn }: { hasPostColumn: boolean }
     <View aria-hidden className="flex-row pr-1.5">
       {labels.map(label => (
         <View key={label} className={COLUMN_CLASSES}>
-          <Text variant="captionStrong" color="textSecondary" allowFontScaling={false}>
+          <Text
+            variant="captionStrong"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="w-20 text-center"
+          >
             {label}
           </Text>
         </View>

@@ -28,6 +28,7 @@ export function PeoplePicker({
         role="checkbox"
         title={user.displayName}
         subtitle={formatContact(user.contact)}
+        subtitleLineCount={1}
         leading={<Avatar id={user.id} name={user.displayName} />}
         isSelected={selectedIds.includes(user.id)}
         onPress={() => onChange(toggleItem(selectedIds, user.id))}

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RadialGradient, Stop } from 'react-native-svg';
 
 import { GradientFill, Logo, Text } from '@shared/components';
 import { useIsTallWindow } from '@shared/hooks';
 import { useTheme } from '@shared/theme';
+
+/** Breaks the tagline into two even lines. */
+const TAGLINE_WIDTH = 240;
 
 /** A glow from the top edge of its parent. */
 export function WelcomeGlow(): ReactElement {
@@ -25,6 +28,7 @@ export function WelcomeGlow(): ReactElement {
 
 export function WelcomeHero({ tagline }: { tagline: string }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isTall = useIsTallWindow();
   return (
     <View className="grow items-center justify-center pt-2">
@@ -32,7 +36,11 @@ export function WelcomeHero({ tagline }: { tagline: string }): ReactElement {
       <Text role="heading" variant={isTall ? 'display' : 'title'} maxFontSizeMultiplier={1.4}>
         {t('appName')}
       </Text>
-      <Text color="textSecondary" className="max-w-[240px] pt-1 text-center">
+      <Text
+        color="textSecondary"
+        className="pt-1 text-center"
+        style={{ maxWidth: TAGLINE_WIDTH * fontScale }}
+      >
         {tagline}
       </Text>
     </View>

@@ -32,7 +32,12 @@ export function LocationConsentScreen(): ReactElement {
         <View className="grow justify-center gap-5 pt-3">
           <View className="items-center gap-2">
             <IconHalo icon="location" size={isTall ? 144 : 88} />
-            <Text role="heading" variant="title" className="max-w-[280px] pt-1 text-center">
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.4}
+              className="max-w-[280px] pt-1 text-center"
+            >
               {t('consent.title')}
             </Text>
             <Text color="textSecondary" className="text-center">

@@ -23,7 +23,7 @@ export function ProfileCard(): ReactElement {
         <Text variant="rowTitle" numberOfLines={2}>
           {displayName}
         </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
           {formatContact(contact)}
         </Text>
       </View>
