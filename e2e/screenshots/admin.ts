@@ -84,6 +84,9 @@ seededScene('groups', async ({ family, openApp, capture }) => {
   await openAdminPanel(page, 'Groups');
   await expect(getButton(page, /^Cousins/)).toBeVisible();
   await capture(page, 'groups');
+  await openGroupSettings(page, 'Sunday Family');
+  await capture(page, 'group-settings-family');
+  await getButton(page, 'Back').click();
 
   await getButton(page, 'New group').click();
   await page.getByRole('checkbox', { name: 'Daniel' }).click();

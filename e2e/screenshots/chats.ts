@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { expect, scene, seededScene } from '../support';
+import { openChat } from '../support/chat';
 
 seededScene('chats', async ({ family, openApp, capture }) => {
   const page = await openApp(family.elena);
@@ -38,6 +39,16 @@ scene('no groups', async ({ admin, createPerson, openApp, capture }) => {
     await expect(page.getByText('No groups yet')).toBeVisible();
     await capture(page, `chats-empty-${person.session.user.role}`);
   }
+});
+
+scene('removed from a group', async ({ admin, createPerson, openApp, capture }) => {
+  const rosa = await createPerson('Rosa');
+  const group = await admin.createGroup('Cousins', [rosa]);
+  const page = await openApp(rosa);
+  await openChat(page, group.name);
+  await admin.http.delete(`/admin/groups/${group.id}/members/${rosa.id}`);
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await capture(page, 'chats-removed');
 });
 
 scene('first load', async ({ admin, openApp, capture }) => {

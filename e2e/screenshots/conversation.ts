@@ -19,7 +19,10 @@ seededScene('a family conversation', async ({ admin, openApp, capture }) => {
   await expect(page.getByRole('article').first()).toBeVisible();
   await capture(page, 'chat');
 
-  await scrollMessages(page, -1400);
+  await scrollMessages(page, -316);
+  await capture(page, 'chat-photo');
+
+  await scrollMessages(page, -1070);
   await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
   await capture(page, 'jump-to-latest');
 });

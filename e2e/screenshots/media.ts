@@ -1,10 +1,10 @@
 import { expect, getSeedAssetPath, scene, seededScene } from '../support';
+import { getButton } from '../support/account';
 import { scrollUntilVisible } from '../support/admin';
 import { openChat } from '../support/chat';
 import {
   createEncryptedPdf,
   createPdf,
-  getControl,
   openAttachSheet,
   openGallery,
   PDF_PATH,
@@ -24,28 +24,28 @@ seededScene('viewing', async ({ admin, openApp, capture }) => {
   await page.getByRole('button', { name: 'Tap to open' }).click();
   await expect(page.getByRole('img', { name: 'Photo from Maya' })).toBeAttached();
   await capture(page, 'viewer-view-once');
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await openGallery(page);
   await expect(page.getByRole('button', { name: 'Video from' })).toBeVisible();
   await capture(page, 'gallery');
-  await getControl(page, 'Photo from Rosa').first().click();
+  await getButton(page, 'Photo from Rosa').first().click();
   await expect(page.getByRole('img', { name: 'Photo from Rosa' })).toBeAttached();
   await capture(page, 'viewer-photo');
 
-  await getControl(page, 'Next').click();
+  await getButton(page, 'Next').click();
   await expect(page.getByRole('progressbar')).toBeHidden();
-  await getControl(page, 'Pause').click();
+  await getButton(page, 'Pause').click();
   await capture(page, 'viewer-video');
 
   await page.context().setOffline(true);
-  await getControl(page, 'Next').click();
-  await expect(getControl(page, 'Retry')).toBeVisible();
+  await getButton(page, 'Next').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await capture(page, 'viewer-offline');
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await page.getByRole('radio', { name: 'Documents' }).click();
-  await expect(getControl(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await capture(page, 'gallery-error');
 });
 
@@ -68,7 +68,7 @@ scene('bubbles and documents', async ({ admin, createPerson, server, openApp, ca
   await page.getByRole('button', { name: 'Reunion plan.pdf' }).last().click();
   await expect(page.getByText('Page 1 of 4')).toBeVisible();
   await capture(page, 'viewer-pdf');
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await theo.sendFile(group, VIDEO_PATH, VIDEO_FRAME);
   await admin.sendFile(group, getSeedAssetPath('cat.jpg'));
@@ -97,18 +97,18 @@ scene('sending', async ({ admin, openApp, capture }) => {
   await sheet.getByRole('button', { name: 'Take a photo' }).click();
   await expect(sheet).toBeHidden();
   await capture(page, 'permission-denied');
-  await getControl(page, 'Cancel').click();
+  await getButton(page, 'Cancel').click();
   await page.evaluate(() => (window.platform.mediaPicker.refusal = null));
 
   await pickFiles(page, 'PDF', await createPdf('Wedding album.pdf', 30));
   await capture(page, 'too-large');
-  await getControl(page, 'OK').click();
+  await getButton(page, 'OK').click();
 
   await pickFiles(page, 'Photos', ['lemons.jpg', 'cat.jpg', 'cake.jpg'].map(getSeedAssetPath));
   await page.getByRole('switch', { name: 'View once' }).click();
   await capture(page, 'preview-photos');
-  await getControl(page, 'Remove this photo').click();
-  await getControl(page, 'Remove this photo').click();
+  await getButton(page, 'Remove this photo').click();
+  await getButton(page, 'Remove this photo').click();
   await sendPreview(page);
 
   await pickFiles(page, 'Video', VIDEO_PATH);
@@ -124,7 +124,7 @@ scene('sending', async ({ admin, openApp, capture }) => {
   await expect(page.getByText('Page 1 of 4')).toBeVisible();
   await capture(page, 'preview-pdf');
   await sendPreview(page);
-  await expect(getControl(page, 'Cancel upload')).toHaveCount(3);
+  await expect(getButton(page, 'Cancel upload')).toHaveCount(3);
   await capture(page, 'uploading');
 
   await page.route('**/gallery?section=documents*', () => undefined);
@@ -153,19 +153,19 @@ scene('pending and failed loads', async ({ admin, createPerson, openApp, capture
   await page.getByRole('button', { name: 'Bank statement.pdf' }).click();
   await expect(page.getByText('locked with a password')).toBeVisible();
   await capture(page, 'viewer-pdf-locked');
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await page.context().route('**/stream*', route => route.abort());
   await page.getByRole('button', { name: 'Video from' }).click();
   await expect(page.getByText('This video couldn’t be played.')).toBeVisible();
   await capture(page, 'viewer-video-failed');
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await page.route(/\/(stream|gallery)\?/, () => undefined);
   await page.getByRole('button', { name: 'Tap to open' }).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture(page, 'viewer-loading');
-  await getControl(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await openGallery(page);
   await expect(page.getByRole('radio', { name: 'Documents' })).toBeVisible();

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page, test } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { getSeedAssetPath } from '../../dev/seed';
+import { getButton } from './account';
 
 interface FilePayload {
   name: string;
@@ -40,12 +41,8 @@ export async function createEncryptedPdf(name: string): Promise<string> {
   return path;
 }
 
-export function getControl(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function openAttachSheet(page: Page): Promise<Locator> {
-  await getControl(page, 'Attach').click();
+  await getButton(page, 'Attach').click();
   return page.getByRole('dialog', { name: 'Share with the group' });
 }
 
@@ -64,7 +61,7 @@ export async function pickFiles(
 
 export async function sendPreview(page: Page): Promise<void> {
   await expect(page.getByRole('textbox', { name: 'Caption' })).toBeVisible();
-  await getControl(page, 'Send').click();
+  await getButton(page, 'Send').click();
 }
 
 export async function openGallery(page: Page): Promise<void> {
