@@ -75,7 +75,8 @@ export function FloatingTabBar({
   return (
     <View
       pointerEvents="box-none"
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      // A covered tab bar can measure 0, which would render every tab again.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
       className="absolute inset-x-0 bottom-0 items-center"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >

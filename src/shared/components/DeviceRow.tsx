@@ -25,7 +25,7 @@ interface DeviceRowProps {
   device: Device;
   /** Defaults to the device's label. */
   title?: string;
-  /** The current device always shows its own badge instead. */
+  /** Shown in addition to the current device's badge. */
   badge?: ReactNode;
   trailing?: ReactNode;
   isWarning?: boolean;
@@ -67,7 +67,16 @@ export function DeviceRow({
           tone={isWarning ? 'warning' : 'primary'}
         />
       }
-      detail={isCurrent ? <Badge label={t('devices.thisDevice')} /> : badge}
+      detail={
+        isCurrent ? (
+          <>
+            {badge}
+            <Badge label={t('devices.thisDevice')} />
+          </>
+        ) : (
+          badge
+        )
+      }
       trailing={trailing}
       onPress={onPress}
     />

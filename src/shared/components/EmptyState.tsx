@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text role="heading" variant="heading" className="pt-3 text-center">
         {title}
       </Text>
-      <Text color="textSecondary" className="max-w-[320px] text-center">
+      <Text color="textSecondary" className="max-w-[296px] text-center">
         {message}
       </Text>
       {action && <View className="min-w-40 pt-4">{action}</View>}

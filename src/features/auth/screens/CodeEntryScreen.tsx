@@ -118,7 +118,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           onPress={entry.resendCode}
         />
         <Text variant="secondary" color="textSecondary" className="px-1 text-center">
-          {t('code.help')}
+          {t(identity.invitationCode === undefined ? 'code.signInHelp' : 'code.help')}
         </Text>
       </FormContent>
     </Screen>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { isToday } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +28,7 @@ const MUTE_OPTIONS: readonly { duration: MuteDuration; icon: IconName }[] = [
 export function MuteDurationRow({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation('groupInfo');
   const { sync } = useServices();
-  const { formatDayAndTime } = useDateFormats();
+  const { formatDayAndTime, formatTime } = useDateFormats();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const update = useMutation({
     mutationFn: (mute: MuteDuration) => sync.updateMembership(membership.groupId, { mute }),
@@ -38,7 +39,8 @@ export function MuteDurationRow({ membership }: { membership: Membership }): Rea
   function formatStatus(): string {
     if (!isGroupMuted) return t('mute.notMuted');
     if (membership.mutedAlways || membership.mutedUntil === null) return t('mute.mutedAlways');
-    return t('mute.mutedUntil', { time: formatDayAndTime(membership.mutedUntil) });
+    const formatEnd = isToday(membership.mutedUntil) ? formatTime : formatDayAndTime;
+    return t('mute.mutedUntil', { time: formatEnd(membership.mutedUntil) });
   }
 
   return (

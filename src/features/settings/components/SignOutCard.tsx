@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Card, ConfirmSheet, IconTile, ListRow, Notice } from '@shared/components';
+import { ActionRow, Card, ConfirmSheet, Notice } from '@shared/components';
 import { useServices } from '@shared/services';
 
 export function SignOutCard(): ReactElement {
@@ -12,11 +12,10 @@ export function SignOutCard(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card>
-      <ListRow
+      <ActionRow
+        tone="danger"
+        icon="log-out-outline"
         title={t('signOut.action')}
-        titleColor="danger"
-        leading={<IconTile icon="log-out-outline" tone="danger" />}
-        trailing={null}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
