@@ -19,7 +19,7 @@ seededScene('a family conversation', async ({ admin, openApp, capture }) => {
   await expect(page.getByRole('article').first()).toBeVisible();
   await capture(page, 'chat');
 
-  await scrollMessages(page, -316);
+  await scrollMessages(page, -304);
   await capture(page, 'chat-photo');
 
   await scrollMessages(page, -1070);

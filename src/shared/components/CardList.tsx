@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from './Section';
-import { useBottomPadding } from './useBottomPadding';
+import { useContentPadding } from './useContentPadding';
 
 const ESTIMATED_ROW_HEIGHT = 64;
 
@@ -88,7 +88,7 @@ export function CardList({
       maintainVisibleContentPosition={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: useBottomPadding() }}
+      contentContainerStyle={useContentPadding()}
     />
   );
 }

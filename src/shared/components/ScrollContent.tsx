@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useBottomPadding } from './useBottomPadding';
+import { useContentPadding } from './useContentPadding';
 
 /** Keeps a field's error line and the button below it above the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
 
 function useContentStyle(): ViewStyle {
-  return { flexGrow: 1, gap: 20, paddingHorizontal: 20, paddingBottom: useBottomPadding() };
+  return { flexGrow: 1, gap: 20, ...useContentPadding() };
 }
 
 /** A screen's scrolling body, with the screen padding and a gap between its children. */

@@ -51,3 +51,4 @@ export * from './Toast';
 export * from './tones';
 export * from './useAnnouncement';
 export * from './useBottomPadding';
+export * from './useContentPadding';

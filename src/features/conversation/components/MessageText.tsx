@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import { Text } from '@shared/components';
 
@@ -10,11 +10,12 @@ const FIGURE_SPACE = '\u2007';
 /** Ends the line, so that the spaces before it are not trimmed. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
-const styles = StyleSheet.create({
+// Plain objects, because in the preview a `StyleSheet` rule loses to the variant's class.
+const styles = {
   ltr: { writingDirection: 'ltr', textAlign: 'left' },
   rtl: { writingDirection: 'rtl', textAlign: 'right' },
   largeEmoji: { fontSize: 40, lineHeight: 50 },
-});
+} satisfies Record<string, TextStyle>;
 
 /** Aligns users' text by its own direction, whatever the language of the app. */
 export function getDirectionStyle(text: string): TextStyle {

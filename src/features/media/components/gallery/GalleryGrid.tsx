@@ -7,7 +7,7 @@ import {
   PageFooter,
   SectionLabel,
   Skeleton,
-  useBottomPadding,
+  useContentPadding,
 } from '@shared/components';
 import { useAppNavigation } from '@shared/navigation';
 import { groupItems } from '@shared/utils/groupItems';
@@ -87,7 +87,7 @@ export function GalleryGrid({ gallery: { items, query } }: { gallery: Gallery })
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={false}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: useBottomPadding() }}
+      contentContainerStyle={useContentPadding()}
     />
   );
 }
