@@ -11,7 +11,7 @@ import { requestPermissionOnce, updateBackgroundDelivery } from './delivery';
 
 async function showActivity({ platform, session, sync }: Services, wake: Wake): Promise<void> {
   const { groupId } = wake;
-  const membership = sync.store.getState().groups.find(({ id }) => id === groupId)?.membership;
+  const membership = sync.getGroup(groupId)?.membership;
   if (!session.store.getState().user || platform.lifecycle.isForeground()) return;
   if (membership && isMuted(membership, Date.now())) return;
   await platform.notifications.showNotification({
