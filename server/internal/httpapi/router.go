@@ -36,6 +36,7 @@ func newRouter(handler *Handler) (*router, error) {
 		return nil, err
 	}
 	mux := http.NewServeMux()
+	mux.HandleFunc("GET /{$}", serveRootPage)
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		handler.writeError(w, r, apperror.New(api.ErrorCodeNotFound, "no operation matches the method and path"))
 	})
