@@ -1,6 +1,7 @@
 import type { FrameLocator, Page } from '@playwright/test';
 
 import { expect, test } from './support';
+import { enterReceivedCode, getButton } from './support/account';
 import { sendText } from './support/chat';
 
 test.use({ isSeeded: true });
@@ -32,6 +33,23 @@ test('a reload keeps the session of a test login', async ({ page, previewUrl, fa
   await openSundayFamily(page);
   const { data } = await family.rosa.http.get('/devices');
   expect(data.devices).toHaveLength(2);
+});
+
+test('the link that the server puts in an invitation leads to Chats', async ({
+  page,
+  previewUrl,
+  admin,
+  server,
+}) => {
+  const { invitationUrl, contact } = await admin.createInvitation('Ines', 'ines@example.com');
+  await page.goto(`${previewUrl}/?link=${encodeURIComponent(invitationUrl)}`);
+
+  await page.getByLabel('Phone number or e-mail').fill(contact);
+  await getButton(page, 'Continue').click();
+  await enterReceivedCode(page, server, contact);
+  await getButton(page, 'Skip').click();
+
+  await expect(page.getByText('Your administrator will add you.')).toBeVisible();
 });
 
 test.describe('on a wide window', () => {

@@ -19,10 +19,7 @@ interface PreviewServerOptions {
   serveBuild: RequestHandler;
 }
 
-/**
- * Serves the preview, and forwards every other request and the socket to `apiUrl`. The API sends
- * no CORS headers, so the browser must reach it on the preview's origin.
- */
+/** Serves the preview, and forwards every other request and the socket to `apiUrl`. */
 export async function startPreviewServer(options: PreviewServerOptions): Promise<PreviewServer> {
   const proxy = createProxyMiddleware({ target: options.apiUrl });
   const server = express()

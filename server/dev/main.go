@@ -68,7 +68,7 @@ func loadConfig(environment config.Environment) (config.Server, error) {
 		return config.Server{}, err
 	}
 	host, _, _ := net.SplitHostPort(serverConfig.ListenAddress)
-	if host != "localhost" && !net.ParseIP(host).IsLoopback() {
+	if !isLoopback(host) {
 		return config.Server{}, fmt.Errorf("LISTEN_ADDRESS must be a loopback address, got %q", serverConfig.ListenAddress)
 	}
 	return serverConfig, nil

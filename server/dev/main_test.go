@@ -49,3 +49,24 @@ func TestClockAdvances(t *testing.T) {
 
 	assert.JSONEq(t, `{"now":"2027-03-01T12:01:30Z"}`, body)
 }
+
+func TestOnlyLoopbackOriginsMayReadTheAPI(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	for name, testCase := range map[string]struct{ path, origin, expected string }{
+		"preview":      {"/healthz", "http://127.0.0.1:8082", "http://127.0.0.1:8082"},
+		"other origin": {"/healthz", "https://example.org", ""},
+		"inbox":        {"/dev/inbox", "http://127.0.0.1:8082", ""},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			recorder := httptest.NewRecorder()
+			request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, testCase.path, nil)
+			request.Header.Set("Origin", testCase.origin)
+
+			addDevRoutes(server.App, server.Inbox, server.Clock).ServeHTTP(recorder, request)
+
+			assert.Equal(t, testCase.expected, recorder.Header().Get("Access-Control-Allow-Origin"))
+		})
+	}
+}

@@ -25,7 +25,7 @@ func addDevRoutes(server *app.App, inbox *inboxtest.Inbox, clock *clocktest.Adju
 	mux := http.NewServeMux()
 	mux.HandleFunc("GET /dev/inbox", routes.listInbox)
 	mux.HandleFunc("POST /dev/clock", routes.advanceClock)
-	mux.Handle("/", server.Handler)
+	mux.Handle("/", allowLoopbackOrigins(server.Handler))
 	return mux
 }
 
