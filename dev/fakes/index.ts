@@ -1,4 +1,5 @@
 import type { Platform } from '@platform';
+import packageJson from '../../package.json';
 import {
   FakeAppLifecycle,
   FakeClipboard,
@@ -55,7 +56,7 @@ export function createFakePlatform(): FakePlatform {
       label: 'Pixel 9',
       regionCode: 'US',
       uses24HourClock: false,
-      appVersion: '1.0.0',
+      appVersion: packageJson.version,
     },
     clipboard: new FakeClipboard(),
     haptics: { triggerFeedback: () => undefined },
