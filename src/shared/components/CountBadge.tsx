@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
+
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 999;
@@ -19,7 +21,11 @@ export function CountBadge({ count, isMuted = false }: CountBadgeProps): ReactEl
         isMuted ? 'bg-fill-strong' : 'bg-primary',
       )}
     >
-      <Text variant="captionStrong" color={isMuted ? 'text' : 'onPrimary'}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        color={isMuted ? 'text' : 'onPrimary'}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -25,7 +26,7 @@ export function MessagePreview({
 }: MessagePreviewProps): ReactElement {
   const { text, icon, isPlaceholder } = getMessagePreview(message);
   return (
-    <View className="flex-row items-center gap-1">
+    <View className={clsx('flex-row gap-1', numberOfLines > 1 ? 'items-baseline' : 'items-center')}>
       {prefix !== undefined && (
         <Text
           variant="secondary"

@@ -5,7 +5,6 @@ import { Pressable, View } from 'react-native';
 import type { GroupMember, MemberPermissions } from '@shared/api';
 import { Avatar, Switch, Text } from '@shared/components';
 import { usePersonName } from '@shared/hooks';
-import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
 const COLUMN_CLASSES = 'w-[62px] items-center';
 
@@ -20,7 +19,7 @@ export function PermissionHeadings({ hasPostColumn }: { hasPostColumn: boolean }
           <Text
             variant="captionStrong"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={1.15}
             className="w-20 text-center"
           >
             {label}

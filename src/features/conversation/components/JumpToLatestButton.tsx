@@ -29,7 +29,7 @@ export const JumpToLatestButton = memo(function JumpToLatestButton({
       className="absolute bottom-3 right-3"
     >
       <View
-        className="min-h-11 flex-row items-center gap-2 rounded-full border border-fill-strong bg-card px-4"
+        className="min-h-11 flex-row items-center gap-2 rounded-full border border-primary bg-card px-4"
         style={SHADOW_STYLE}
       >
         <Icon name="arrow-down" size={18} />
