@@ -2,7 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 
-import { useBottomPadding } from '@shared/components';
+import { useContentPadding } from '@shared/components';
 import { useNow } from '@shared/hooks';
 import { useServices } from '@shared/services';
 import { useGroupValue } from '@shared/sync';
@@ -39,7 +39,7 @@ export const ChatList = memo(function ChatList(): ReactElement {
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       // A group that moves to the top must come into view, not push the scroll position down.
       maintainVisibleContentPosition={false}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: useBottomPadding() }}
+      contentContainerStyle={useContentPadding()}
     />
   );
 });
