@@ -119,6 +119,16 @@ describe('while no screen shows it', () => {
     expect(getDisplayedRange()).toEqual({ first: '71', last: '120', count: 50 });
   });
 
+  test('holds the first history page when it arrives after the preload', async () => {
+    const responses = app.transport.holdPackets('GET /groups/family/messages');
+    await preloadWithHistory(120);
+
+    responses.forEach(response => response.deliver());
+    await advanceClock();
+
+    expect(getDisplayedRange()).toEqual({ first: '71', last: '120', count: 50 });
+  });
+
   test('holds only the newest page after a long catch-up', async () => {
     await preloadWithHistory(0);
     await app.setOnline(false);

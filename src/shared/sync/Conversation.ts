@@ -90,7 +90,15 @@ export class Conversation {
     // A catch-up can be of any length. Live messages always append, so that the list follows them.
     const isLimited = this.openCount > 0 && messages.length > PAGE_SIZE;
     const merge = isLimited ? mergeUntilFull : mergeIntoWindow;
-    if (this.window) this.setWindow(merge(this.window, messages));
+    if (!this.window) return;
+    this.setWindow(merge(this.window, messages));
+    // A preload can precede the group's first history page. Prepending that page while the list
+    // opens would shift the row at its initial index.
+    const { lowerBound, messages: keptMessages } = this.window;
+    const isPartialPreload = this.openCount === 0 && keptMessages.length < PAGE_SIZE;
+    if (isPartialPreload && messages.some(({ sequence }) => sequence < lowerBound)) {
+      void this.loadOlder();
+    }
   }
 
   refreshSenderNames(): void {
