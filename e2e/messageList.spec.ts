@@ -102,6 +102,25 @@ test('a reply removes the unread divider and is shown', async ({
   await expect(getBubble(page, 'Caught up')).toBeInViewport({ ratio: 1 });
 });
 
+test('a chat opened at the divider follows messages that arrive in the background', async ({
+  admin,
+  theo,
+  group,
+  history,
+  openGroupChat,
+}) => {
+  await markRead(theo, history[196]);
+  const page = await openGroupChat(theo);
+  await expect.poll(() => getUnreadCount(theo, group)).toBe(0);
+  await setForeground(page, false);
+  for (const text of ['flour', 'eggs', 'milk']) await admin.sendText(group, text);
+  await expect(getBubble(page, 'milk')).toBeAttached();
+
+  await setForeground(page, true);
+
+  await expect(getBubble(page, 'milk')).toBeInViewport({ ratio: 1 });
+});
+
 test('the position holds at message 40 of 200 when three photos arrive', async ({
   admin,
   theo,
@@ -233,6 +252,26 @@ test.describe('with everything read', () => {
     await expect(
       getRow(page, formatNumberedText(40)).getByTestId('row-highlight'),
     ).toBeInViewport();
+  });
+
+  test('a search result opens at the newest message of a chat that was open before', async ({
+    theo,
+    openGroupChat,
+  }) => {
+    const page = await openGroupChat(theo);
+    await getStableTop(getNumberedBubble(page, 200));
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Search messages' }).click();
+    await page.getByRole('searchbox').fill(formatNumberedText(200));
+
+    await page
+      .getByRole('button', { name: /Message 200\b/ })
+      .last()
+      .click();
+
+    await expect(page.getByTestId('row-highlight')).toBeVisible();
+    await expect(page.getByTestId('row-highlight')).toBeHidden();
+    await expect(getNumberedBubble(page, 200)).toBeInViewport({ ratio: 1 });
   });
 
   test('the newest message stays above a growing composer', async ({ theo, openGroupChat }) => {

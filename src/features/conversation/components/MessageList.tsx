@@ -55,7 +55,12 @@ export function MessageList({ rows, conversation, target }: MessageListProps): R
   const isScreenActive = useIsScreenActive();
   const isLargeBatch = useIsLargeBatch(rows);
   const isFollowingPaused = isLargeBatch || hasNewer || !isScreenActive;
-  const { position, updatePosition } = useScrollPosition(listRef, rows, isFollowingPaused);
+  const { position, updatePosition } = useScrollPosition(
+    listRef,
+    rows,
+    isFollowingPaused,
+    isScreenActive,
+  );
   const reportVisibleRows = useReadMarker(isScreenActive && !target.isLocating);
   const [isOpening, setIsOpening] = useState(true);
   const handleLoad = useDebouncedCallback(() => setIsOpening(false), OPENING_MS);

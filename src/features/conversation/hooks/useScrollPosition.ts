@@ -1,5 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Row } from '../services/RowBuilder';
 
@@ -19,6 +19,7 @@ export function useScrollPosition(
   listRef: RefObject<LegendListRef | null>,
   rows: Row[],
   isFollowingPaused: boolean,
+  isScreenActive: boolean,
 ): ScrollPositionTracker {
   const [position, setPosition] = useState<ScrollPosition>('end');
 
@@ -37,6 +38,16 @@ export function useScrollPosition(
 
   const handleRowsChange = useEffectEvent(() => isFollowingPaused && updatePosition());
   useEffect(() => void handleRowsChange(), [rows]);
+
+  // Legend List resumes only if `isFollowingEnd`, which opening at an index does not set.
+  const wasAtEndRef = useRef(false);
+  const handleActivityChange = useEffectEvent(() => {
+    if (wasAtEndRef.current && !isFollowingPaused && position === 'near') {
+      void listRef.current?.scrollToEnd({ animated: false });
+    }
+    wasAtEndRef.current = !isScreenActive && position === 'end';
+  });
+  useEffect(() => handleActivityChange(), [isScreenActive]);
 
   return { position, updatePosition };
 }

@@ -91,7 +91,10 @@ export function useScrollTarget({
   }, [hasNewer, loadLatest, remountList]);
 
   const openTarget = useEffectEvent(async (sequence: number | undefined) => {
-    if (sequence !== undefined) {
+    if (sequence === anchor && isOpening && anchorIndex >= 0) {
+      // The list mounts at this row. A scroll before its rows are measured would miss it.
+      store.setState({ highlightedSequence: sequence });
+    } else if (sequence !== undefined) {
       await showMessage(sequence);
     } else if (unread && isOpening && anchorIndex < 0) {
       // Otherwise the list would move to the divider when the user pages back to it.
