@@ -274,6 +274,27 @@ test.describe('with everything read', () => {
     await expect(getNumberedBubble(page, 200)).toBeInViewport({ ratio: 1 });
   });
 
+  test('a screenful that arrives behind Group Info is neither skipped nor read', async ({
+    admin,
+    theo,
+    group,
+    openGroupChat,
+  }) => {
+    const page = await openGroupChat(theo);
+    await getStableTop(getNumberedBubble(page, 200));
+    await page.getByRole('button', { name: `${group.name}, group info` }).click();
+    await expect(page.getByTestId('message-list')).toBeHidden();
+    for (let number = 201; number <= 230; number++) {
+      await admin.sendText(group, formatNumberedText(number));
+    }
+    await expect(page.getByLabel(formatNumberedText(230)).first()).toBeAttached();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(getJumpButton(page)).toHaveAccessibleName(/, (2\d|30) new messages$/);
+    await expect(getNumberedBubble(page, 200)).toBeInViewport();
+  });
+
   test('the newest message stays above a growing composer', async ({ theo, openGroupChat }) => {
     const page = await openGroupChat(theo);
     await expect(getNumberedBubble(page, 200)).toBeInViewport();

@@ -34,6 +34,12 @@ textarea {
   text-size-adjust: 100%;
 }
 
+/* On a phone, a covered screen keeps its layout. Without one, a list measures each row as 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .splash {
   display: grid;
   flex: 1;
