@@ -1,7 +1,7 @@
 import { expect, Person } from './support';
-import { getButton } from './support/account';
-import { confirmSheet, getVisibleText, openAdminPanel } from './support/admin';
+import { openAdminPanel } from './support/admin';
 import { chatTest as test } from './support/chatFixtures';
+import { confirmSheet, getButton, getVisibleText } from './support/controls';
 
 const tablet = { device: { platform: 'ios', label: 'iPad Air' } } as const;
 

@@ -1,16 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, type Person, type Schemas } from './support';
-import { getButton } from './support/account';
-import {
-  confirmSheet,
-  getVisibleText,
-  inviteCousins,
-  openGroupInfo,
-  openGroupSettings,
-} from './support/admin';
+import { inviteCousins, openGroupInfo, openGroupSettings } from './support/admin';
 import { getBubble, getComposer } from './support/chat';
 import { chatTest } from './support/chatFixtures';
+import { confirmSheet, getButton, getVisibleText } from './support/controls';
 import { listCacheEntries, listNotifications, setForeground } from './support/phone';
 
 const test = chatTest.extend<{ openGroupSettingsPage: () => Promise<Page> }>({

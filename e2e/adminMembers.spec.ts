@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { expect, Person } from './support';
-import { getButton } from './support/account';
 import {
-  confirmSheet,
-  getVisibleText,
   inviteCousins,
   openAdminPanel,
   readInvitationCode,
-  scrollUntilVisible,
   submitNewInvitation,
 } from './support/admin';
 import { chatTest as test } from './support/chatFixtures';
+import { confirmSheet, getButton, getVisibleText, scrollUntilVisible } from './support/controls';
 
 test('an invitation carries the chosen role, expiry and groups', async ({
   server,

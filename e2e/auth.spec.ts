@@ -2,11 +2,11 @@ import { expect, test } from './support';
 import {
   enterReceivedCode,
   enterWrongCodes,
-  getButton,
   getCodeField,
   requestSignInCode,
   submitInvitation,
 } from './support/account';
+import { getButton } from './support/controls';
 
 const invalidInvitationText = 'Invitation not valid. Contact your administrator.';
 

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { enterReceivedCode, getButton, submitInvitation } from './support/account';
+import { enterReceivedCode, submitInvitation } from './support/account';
 import { openAdminPanel, readInvitationCode, submitNewInvitation } from './support/admin';
 import { getBubble, openChat, sendText } from './support/chat';
+import { getButton } from './support/controls';
 
 test('a family starts from an empty database and `porchlight invite`, using only the screens', async ({
   server,

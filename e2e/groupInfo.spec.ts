@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, type Person } from './support';
-import { getButton } from './support/account';
-import { confirmSheet, getVisibleText, openGroupInfo, scrollUntilVisible } from './support/admin';
+import { openGroupInfo } from './support/admin';
 import { chatTest } from './support/chatFixtures';
+import { confirmSheet, getButton, getVisibleText, scrollUntilVisible } from './support/controls';
 
 const test = chatTest.extend<{ openInfoPage: (person: Person) => Promise<Page> }>({
   /** Opens the app as `person`, then the Group info of `group`. */

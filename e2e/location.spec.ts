@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, type Person, test } from './support';
-import { enterReceivedCode, getButton, openSettings, requestSignInCode } from './support/account';
+import { enterReceivedCode, openSettings, requestSignInCode } from './support/account';
+import { getButton } from './support/controls';
 
 const sharedLocation = { locationConsent: true, lastApproxLat: 45.5, lastApproxLon: -122.7 };
 const noLocation = { locationConsent: false, lastApproxLat: null, lastApproxLon: null };

@@ -1,7 +1,7 @@
 import { expect, getSeedAssetPath } from './support';
-import { getButton } from './support/account';
 import { getBubble, getComposer, openChat } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
+import { getButton } from './support/controls';
 import {
   createPdf,
   listPhoneFiles,

@@ -1,9 +1,9 @@
 import { readdir } from 'node:fs/promises';
 
 import { expect, getSeedAssetPath } from './support';
-import { getButton } from './support/account';
 import { getBubble, openChat } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
+import { getButton } from './support/controls';
 import {
   expectVideoToPlay,
   listPhoneFiles,

@@ -1,8 +1,9 @@
 import type { FrameLocator, Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { enterReceivedCode, getButton } from './support/account';
+import { enterReceivedCode } from './support/account';
 import { sendText } from './support/chat';
+import { getButton } from './support/controls';
 
 test.use({ isSeeded: true });
 

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getSeedAssetPath } from './support';
-import { getButton } from './support/account';
-import { getVisibleText, scrollUntilVisible } from './support/admin';
 import { formatNumberedText, getBubble, sendNumberedTexts } from './support/chat';
 import { chatTest as test } from './support/chatFixtures';
+import { getButton, getVisibleText, scrollUntilVisible } from './support/controls';
 
 async function searchFromChats(page: Page, query: string): Promise<void> {
   await getButton(page, 'Search messages').click();

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getSeedAssetPath, Person } from './support';
-import { chooseWallpaperPhoto, getButton, openSettings } from './support/account';
+import { chooseWallpaperPhoto, openSettings } from './support/account';
 import { chatTest } from './support/chatFixtures';
+import { getButton } from './support/controls';
 import type { Fixtures } from './support/fixtures';
 
 const test = chatTest.extend<{ openSettingsPage: Fixtures['openApp'] }>({

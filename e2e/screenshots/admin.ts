@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, Person, scene, seededScene } from '../support';
-import { getButton } from '../support/account';
 import {
-  confirmSheet,
-  getVisibleText,
   inviteCousins,
   openAdminPanel,
   openGroupSettings,
-  scrollUntilVisible,
   submitNewInvitation,
 } from '../support/admin';
+import { confirmSheet, getButton, getVisibleText, scrollUntilVisible } from '../support/controls';
 import type { SceneFixtures } from '../support/scenes';
 
 const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Roy';

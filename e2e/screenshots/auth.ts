@@ -2,11 +2,11 @@ import { expect, scene } from '../support';
 import {
   enterReceivedCode,
   enterWrongCodes,
-  getButton,
   getCodeField,
   requestSignInCode,
   submitInvitation,
 } from '../support/account';
+import { getButton } from '../support/controls';
 
 scene('welcome', async ({ openApp, capture }) => {
   const page = await openApp();

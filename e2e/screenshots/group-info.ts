@@ -1,12 +1,6 @@
 import { expect, scene, seededScene } from '../support';
-import { getButton } from '../support/account';
-import {
-  confirmSheet,
-  getVisibleText,
-  inviteCousins,
-  openGroupInfo,
-  scrollUntilVisible,
-} from '../support/admin';
+import { inviteCousins, openGroupInfo } from '../support/admin';
+import { confirmSheet, getButton, getVisibleText, scrollUntilVisible } from '../support/controls';
 
 seededScene('group info', async ({ family, openApp, capture }) => {
   const page = await openApp(family.theo);

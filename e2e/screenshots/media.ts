@@ -1,7 +1,6 @@
 import { expect, getSeedAssetPath, scene, seededScene } from '../support';
-import { getButton } from '../support/account';
-import { scrollUntilVisible } from '../support/admin';
 import { openChat } from '../support/chat';
+import { getButton, scrollUntilVisible } from '../support/controls';
 import {
   createEncryptedPdf,
   createPdf,

@@ -1,6 +1,5 @@
 import { expect, seededScene } from '../support';
-import { getButton } from '../support/account';
-import { getVisibleText } from '../support/admin';
+import { getButton, getVisibleText } from '../support/controls';
 
 seededScene('search', async ({ family, openApp, capture }) => {
   const page = await openApp(family.elena);

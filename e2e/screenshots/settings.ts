@@ -1,5 +1,6 @@
 import { expect, getSeedAssetPath, Person, scene } from '../support';
-import { chooseWallpaperPhoto, getButton, openSettings } from '../support/account';
+import { chooseWallpaperPhoto, openSettings } from '../support/account';
+import { getButton } from '../support/controls';
 
 scene('settings', async ({ admin, openApp, capture }) => {
   const page = await openApp(admin, { os: 'ios' });

@@ -1,10 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DevApi } from '../../dev/api/DevApi';
-
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './controls';
 
 export function getCodeField(page: Page): Locator {
   return page.getByLabel('6-digit code');

@@ -1,14 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Person } from '../../dev/api/Person';
-import { getButton } from './account';
+import { getButton, getVisibleText } from './controls';
 
 export type AdminPanel = 'Members' | 'Groups' | 'Devices';
-
-/** Ignores the screens that the current one covers. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export async function openAdminPanel(page: Page, name: AdminPanel): Promise<void> {
   await page.getByRole('tab', { name: 'Admin' }).click();
@@ -27,12 +22,6 @@ export async function openGroupInfo(page: Page, groupName: string): Promise<void
   await expect(page.getByRole('heading', { name: 'How this group works' })).toBeVisible();
 }
 
-/** Presses the button `name` of the open sheet, and waits for the sheet to close. */
-export async function confirmSheet(page: Page, name: string): Promise<void> {
-  await getButton(page.getByRole('dialog'), name).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 export async function submitNewInvitation(
   page: Page,
   name: string,
@@ -46,15 +35,6 @@ export async function submitNewInvitation(
 /** Returns the code as the Invitation screen shows it, with a space in the middle. */
 export function readInvitationCode(page: Page): Promise<string> {
   return getVisibleText(page, /^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();
-}
-
-/** Scrolls the list in the middle of the screen until `target` is mounted, then to `target`. */
-export async function scrollUntilVisible(page: Page, target: Locator): Promise<void> {
-  await page.mouse.move(180, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 20_000);
-    await expect(target).toBeInViewport({ timeout: 500 });
-  }).toPass();
 }
 
 /** Invites "Cousin 1" … "Cousin `count`". */

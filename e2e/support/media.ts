@@ -2,7 +2,7 @@ import { expect, type Locator, type Page, test } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { getSeedAssetPath } from '../../dev/seed';
-import { getButton } from './account';
+import { getButton } from './controls';
 
 interface FilePayload {
   name: string;

@@ -2,93 +2,94 @@ import { advanceClock, type ServicesHarness, setUpHarness } from '@test-utils/Se
 
 const MINUTE_MS = 60_000;
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
-beforeEach(() => app.signIn());
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
+beforeEach(() => harness.signIn());
 
 function enqueueText(text: string) {
-  return app.services.outbox.enqueueMessage({ groupId: 'family', text });
+  return harness.services.outbox.enqueueMessage({ groupId: 'family', text });
 }
 
 function getServerTexts() {
-  return app.server.listMessages('family').map(({ text }) => text);
+  return harness.server.listMessages('family').map(({ text }) => text);
 }
 
 function getStates() {
-  return app.getOutboxEntries().map(({ state }) => state);
+  return harness.getOutboxEntries().map(({ state }) => state);
 }
 
 function countSendFrames() {
-  return app.transport.sentFrames.filter(({ type }) => type === 'message.send').length;
+  return harness.transport.sentFrames.filter(({ type }) => type === 'message.send').length;
 }
 
 describe('text', () => {
   test('shows a message exactly once while it changes from pending to sent', async () => {
-    await app.openConversation();
+    await harness.openConversation();
     enqueueText('hello');
     const bubbleCounts = new Set();
 
     for (let microtaskCount = 0; microtaskCount < 100; microtaskCount++) {
-      bubbleCounts.add(app.getOutboxEntries().length + app.getDisplayedTexts().length);
+      bubbleCounts.add(harness.getOutboxEntries().length + harness.getDisplayedTexts().length);
       await Promise.resolve();
     }
 
-    expect(app.getDisplayedTexts()).toEqual(['hello']);
+    expect(harness.getDisplayedTexts()).toEqual(['hello']);
     expect([...bubbleCounts]).toEqual([1]);
   });
 
   test('stores one message when the ack is lost and the server restarts', async () => {
-    app.transport.interceptPacket = ({ label }) => ['message.ack', 'message.new'].includes(label);
+    harness.transport.interceptPacket = ({ label }) =>
+      ['message.ack', 'message.new'].includes(label);
     enqueueText('hello');
     await advanceClock();
 
-    app.transport.stopHoldingPackets();
-    app.transport.closeSocket(1001);
+    harness.transport.stopHoldingPackets();
+    harness.transport.closeSocket(1001);
     await advanceClock(2000);
 
     expect(getServerTexts()).toEqual(['hello']);
-    expect(app.getOutboxEntries()).toEqual([]);
+    expect(harness.getOutboxEntries()).toEqual([]);
   });
 
   test('keeps the order of offline messages when the first attempt fails', async () => {
-    await app.setOnline(false);
+    await harness.setOnline(false);
     ['flour', 'eggs', 'milk'].forEach(enqueueText);
-    app.transport.holdPackets('message.send');
-    await app.setOnline(true);
+    harness.transport.holdPackets('message.send');
+    await harness.setOnline(true);
 
-    app.transport.stopHoldingPackets();
+    harness.transport.stopHoldingPackets();
     await advanceClock(2000);
 
     expect(getServerTexts()).toEqual(['flour', 'eggs', 'milk']);
   });
 
   test('keeps the queue order across a relaunch when the clock moves back', async () => {
-    await app.setOnline(false);
+    await harness.setOnline(false);
     enqueueText('first');
     jest.setSystemTime(new Date('2027-03-07T12:00:00Z'));
     enqueueText('second');
-    await app.relaunch();
+    await harness.relaunch();
 
-    await app.setOnline(true);
+    await harness.setOnline(true);
 
     expect(getServerTexts()).toEqual(['first', 'second']);
   });
 
   test('shows a reply last when the clock is two days slow', async () => {
-    app.server.postMessage('family', 'question');
-    await app.openConversation();
+    harness.server.postMessage('family', 'question');
+    await harness.openConversation();
     jest.setSystemTime(new Date('2027-03-07T12:00:00Z'));
 
     enqueueText('answer');
     await advanceClock();
 
-    expect(app.getDisplayedTexts()).toEqual(['question', 'answer']);
+    expect(harness.getDisplayedTexts()).toEqual(['question', 'answer']);
   });
 
   test('repeats an unanswered send after 2, 4, 8, 16, 32, 60 and 60 seconds', async () => {
     const startMs = Date.now();
     const sendTimesSec = [];
-    app.transport.interceptPacket = ({ label }) =>
+    harness.transport.interceptPacket = ({ label }) =>
       label === 'message.send' && sendTimesSec.push((Date.now() - startMs) / 1000) > 0;
 
     enqueueText('hello');
@@ -98,7 +99,7 @@ describe('text', () => {
   });
 
   test('marks a message failed after exactly 10 minutes', async () => {
-    await app.setOnline(false);
+    await harness.setOnline(false);
     enqueueText('hello');
 
     await advanceClock(10 * MINUTE_MS - 1);
@@ -108,25 +109,25 @@ describe('text', () => {
   });
 
   test('sends a failed message only when the user retries', async () => {
-    await app.setOnline(false);
+    await harness.setOnline(false);
     const clientId = enqueueText('hello');
     await advanceClock(10 * MINUTE_MS);
-    await app.setOnline(true);
+    await harness.setOnline(true);
     expect(getServerTexts()).toEqual([]);
 
-    app.services.outbox.retryEntry(clientId);
+    harness.services.outbox.retryEntry(clientId);
     await advanceClock();
 
     expect(getServerTexts()).toEqual(['hello']);
   });
 
   test('keeps the text and error code of a rejected message', async () => {
-    app.server.joinGroup('family', { postingAllowed: false });
+    harness.server.joinGroup('family', { postingAllowed: false });
 
     enqueueText('hello');
     await advanceClock(MINUTE_MS);
 
-    expect(app.getOutboxEntries()).toMatchObject([
+    expect(harness.getOutboxEntries()).toMatchObject([
       { text: 'hello', state: 'rejected', errorCode: 'posting_forbidden' },
     ]);
     expect(countSendFrames()).toBe(1);
@@ -136,11 +137,11 @@ describe('text', () => {
     { status: 429, code: 'rate_limited', retryAfterSeconds: 30, delayMs: 30_000 },
     { status: 503, code: 'service_unavailable', retryAfterSeconds: undefined, delayMs: 2_000 },
   ] as const)('retries $delayMs ms after a $status', async ({ delayMs, ...rejection }) => {
-    app.transport.holdPackets('message.send');
+    harness.transport.holdPackets('message.send');
     const clientId = enqueueText('hello');
-    app.transport.stopHoldingPackets();
+    harness.transport.stopHoldingPackets();
 
-    app.transport.sendToApp({ type: 'message.rejected', data: { clientId, ...rejection } });
+    harness.transport.sendToApp({ type: 'message.rejected', data: { clientId, ...rejection } });
 
     await advanceClock(delayMs - 1);
     expect(getServerTexts()).toEqual([]);
@@ -149,11 +150,11 @@ describe('text', () => {
   });
 
   test('never sends a discarded message', async () => {
-    await app.setOnline(false);
-    app.services.outbox.discardEntry(enqueueText('hello'));
-    await app.relaunch();
+    await harness.setOnline(false);
+    harness.services.outbox.discardEntry(enqueueText('hello'));
+    await harness.relaunch();
 
-    await app.setOnline(true);
+    await harness.setOnline(true);
 
     expect(getServerTexts()).toEqual([]);
   });
@@ -164,9 +165,9 @@ describe('attachments', () => {
 
   function enqueueVideo(name = 'video') {
     const [path, thumbnailPath] = [`outbox/${name}.mp4`, `outbox/${name}.jpg`];
-    [path, thumbnailPath].forEach(filePath => app.platform.files.addFile(filePath));
+    [path, thumbnailPath].forEach(filePath => harness.platform.files.addFile(filePath));
     const file = { fileName: 'Beach.mp4', mimeType: 'video/mp4', sizeBytes: 1000 };
-    return app.services.outbox.enqueueMessage({
+    return harness.services.outbox.enqueueMessage({
       groupId: 'family',
       text: name,
       attachment: { kind: 'video', path, thumbnailPath, ...file },
@@ -174,26 +175,26 @@ describe('attachments', () => {
   }
 
   test('uploads the parts in order, then sends the media id', async () => {
-    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+    harness.platform.fileTransfer.respondToUpload = () => UPLOADED;
 
     enqueueVideo();
     await advanceClock();
 
-    const [{ request, parts }] = app.platform.fileTransfer.uploads;
+    const [{ request, parts }] = harness.platform.fileTransfer.uploads;
     expect(request.url).toBe('https://porch.test/media');
     expect(parts.map(({ name }) => name)).toEqual(['groupId', 'thumbnail', 'file']);
-    expect(app.server.listMessages('family')).toMatchObject([
+    expect(harness.server.listMessages('family')).toMatchObject([
       { kind: 'video', mediaId: 'media-1' },
     ]);
   });
 
   test('deletes the files once the message is sent', async () => {
-    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+    harness.platform.fileTransfer.respondToUpload = () => UPLOADED;
 
     enqueueVideo();
     await advanceClock();
 
-    expect(app.platform.files.files.size).toBe(0);
+    expect(harness.platform.files.files.size).toBe(0);
   });
 
   test('sends later text during an upload', async () => {
@@ -211,12 +212,12 @@ describe('attachments', () => {
 
     for (let minute = 1; minute <= 15; minute++) {
       await advanceClock(MINUTE_MS);
-      app.platform.fileTransfer.uploads[0].request.onProgress(minute / 20);
+      harness.platform.fileTransfer.uploads[0].request.onProgress(minute / 20);
     }
 
     expect(getStates()).toEqual(['pending', 'pending']);
-    expect(app.platform.fileTransfer.uploads).toHaveLength(1);
-    expect(app.services.outbox.progressStore.getState().fraction).toBe(0.75);
+    expect(harness.platform.fileTransfer.uploads).toHaveLength(1);
+    expect(harness.services.outbox.progressStore.getState().fraction).toBe(0.75);
   });
 
   test('fails an upload that makes no progress', async () => {
@@ -231,41 +232,41 @@ describe('attachments', () => {
     const clientId = enqueueVideo();
     await advanceClock();
 
-    app.services.outbox.discardEntry(clientId);
+    harness.services.outbox.discardEntry(clientId);
     await advanceClock();
 
-    expect(app.platform.fileTransfer.uploads[0].request.signal.aborted).toBe(true);
-    expect(app.platform.files.files.size).toBe(0);
+    expect(harness.platform.fileTransfer.uploads[0].request.signal.aborted).toBe(true);
+    expect(harness.platform.files.files.size).toBe(0);
   });
 
   test('sends one message when the app is relaunched an hour after a kill during the upload', async () => {
     enqueueVideo();
     await advanceClock();
-    app.kill();
+    harness.kill();
     await advanceClock(60 * MINUTE_MS);
-    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
+    harness.platform.fileTransfer.respondToUpload = () => UPLOADED;
 
-    await app.launch();
+    await harness.launch();
 
     expect(getServerTexts()).toEqual(['video']);
   });
 
   test('does not upload again when the app is killed after the upload', async () => {
-    app.platform.fileTransfer.respondToUpload = () => UPLOADED;
-    app.transport.holdPackets('message.send');
+    harness.platform.fileTransfer.respondToUpload = () => UPLOADED;
+    harness.transport.holdPackets('message.send');
     enqueueVideo();
     await advanceClock();
-    app.transport.stopHoldingPackets();
+    harness.transport.stopHoldingPackets();
 
-    await app.relaunch();
+    await harness.relaunch();
 
     expect(getServerTexts()).toEqual(['video']);
-    expect(app.platform.fileTransfer.uploads).toHaveLength(1);
+    expect(harness.platform.fileTransfer.uploads).toHaveLength(1);
   });
 
   test('retries after a 502 with an HTML body', async () => {
     const responses = [{ status: 502, body: '<html>Bad Gateway</html>' }, UPLOADED];
-    app.platform.fileTransfer.respondToUpload = () => responses.shift();
+    harness.platform.fileTransfer.respondToUpload = () => responses.shift();
 
     enqueueVideo();
     await advanceClock(2000);
@@ -277,20 +278,23 @@ describe('attachments', () => {
     { status: 422, body: '{"code":"media_too_long"}', errorCode: 'media_too_long' },
     { status: 413, body: '<html>Too large</html>', errorCode: 'media_too_large' },
   ])('rejects a $status as $errorCode', async ({ status, body, errorCode }) => {
-    app.platform.fileTransfer.respondToUpload = () => ({ status, body });
+    harness.platform.fileTransfer.respondToUpload = () => ({ status, body });
 
     enqueueVideo();
     await advanceClock();
 
-    expect(app.getOutboxEntries()).toMatchObject([{ state: 'rejected', errorCode }]);
+    expect(harness.getOutboxEntries()).toMatchObject([{ state: 'rejected', errorCode }]);
   });
 
   test('deletes outbox files without an entry at launch', async () => {
-    app.platform.files.addFile('outbox/orphan.jpg');
+    harness.platform.files.addFile('outbox/orphan.jpg');
     enqueueVideo();
 
-    await app.relaunch();
+    await harness.relaunch();
 
-    expect([...app.platform.files.files.keys()]).toEqual(['outbox/video.mp4', 'outbox/video.jpg']);
+    expect([...harness.platform.files.files.keys()]).toEqual([
+      'outbox/video.mp4',
+      'outbox/video.jpg',
+    ]);
   });
 });

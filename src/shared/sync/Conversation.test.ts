@@ -1,17 +1,17 @@
 import { OTHER_USER_ID } from '@test-utils/FakeChatServer';
 import { advanceClock, type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
 
 async function openWithHistory(messageCount: number) {
-  app.server.postNumberedMessages('family', messageCount);
-  await app.signIn();
-  return app.openConversation();
+  harness.server.postNumberedMessages('family', messageCount);
+  await harness.signIn();
+  return harness.openConversation();
 }
 
 function getDisplayedRange() {
-  const texts = app.getDisplayedTexts();
+  const texts = harness.getDisplayedTexts();
   return { first: texts[0], last: texts.at(-1), count: texts.length };
 }
 
@@ -22,28 +22,28 @@ test('is ready and empty in a group without messages', async () => {
 });
 
 test('opens offline on the newest cached page only', async () => {
-  await app.signIn();
-  app.server.postNumberedMessages('family', 200);
+  await harness.signIn();
+  harness.server.postNumberedMessages('family', 200);
   await advanceClock();
-  await app.setOnline(false);
-  await app.relaunch();
+  await harness.setOnline(false);
+  await harness.relaunch();
 
-  await app.openConversation();
+  await harness.openConversation();
 
   expect(getDisplayedRange()).toEqual({ first: '151', last: '200', count: 50 });
 });
 
 test('recovers from a failed first page on reconnect', async () => {
-  const responses = app.transport.holdPackets('GET /groups/family/messages');
+  const responses = harness.transport.holdPackets('GET /groups/family/messages');
   const conversation = await openWithHistory(3);
   responses.forEach(response => response.fail());
-  await app.setOnline(false);
+  await harness.setOnline(false);
   expect(conversation.store.getState().status).toBe('error');
-  app.transport.stopHoldingPackets();
+  harness.transport.stopHoldingPackets();
 
-  await app.setOnline(true);
+  await harness.setOnline(true);
 
-  expect(app.getDisplayedTexts()).toEqual(['1', '2', '3']);
+  expect(harness.getDisplayedTexts()).toEqual(['1', '2', '3']);
 });
 
 test('loads older pages until the first message', async () => {
@@ -58,7 +58,7 @@ test('loads older pages until the first message', async () => {
 
 test('keeps its messages and reports the error when an older page fails', async () => {
   const conversation = await openWithHistory(120);
-  await app.setOnline(false);
+  await harness.setOnline(false);
 
   await conversation.loadOlder();
 
@@ -67,23 +67,23 @@ test('keeps its messages and reports the error when an older page fails', async 
 
 test('applies a deletion that overtook a history page', async () => {
   const conversation = await openWithHistory(60);
-  const responses = app.transport.holdPackets('GET /groups/family/messages');
+  const responses = harness.transport.holdPackets('GET /groups/family/messages');
   void conversation.loadOlder();
   await advanceClock();
-  app.server.deleteMessage('family-message-1');
+  harness.server.deleteMessage('family-message-1');
   await advanceClock();
 
   responses[0].deliver();
   await advanceClock();
 
-  expect(app.getDisplayedTexts().slice(0, 2)).toEqual([null, '2']);
+  expect(harness.getDisplayedTexts().slice(0, 2)).toEqual([null, '2']);
 });
 
 test('replaces no message object when a new message arrives', async () => {
   const conversation = await openWithHistory(50);
   const previousMessages = conversation.store.getState().messages;
 
-  app.server.postMessage('family', 'new');
+  harness.server.postMessage('family', 'new');
   await advanceClock();
 
   const { messages } = conversation.store.getState();
@@ -93,11 +93,11 @@ test('replaces no message object when a new message arrives', async () => {
 
 test('shows the new name of a renamed sender', async () => {
   const conversation = await openWithHistory(1);
-  app.services.sync.members.watchGroup('family');
+  harness.services.sync.members.watchGroup('family');
   await advanceClock();
 
-  app.server.displayNames[OTHER_USER_ID] = 'Uncle Omar';
-  app.transport.sendToApp({ type: 'user.changed', data: { userId: OTHER_USER_ID } });
+  harness.server.displayNames[OTHER_USER_ID] = 'Uncle Omar';
+  harness.transport.sendToApp({ type: 'user.changed', data: { userId: OTHER_USER_ID } });
   await advanceClock();
 
   expect(conversation.store.getState().messages[0].senderName).toBe('Uncle Omar');
@@ -105,9 +105,9 @@ test('shows the new name of a renamed sender', async () => {
 
 describe('while no screen shows it', () => {
   async function preloadWithHistory(messageCount: number) {
-    app.server.postNumberedMessages('family', messageCount);
-    await app.signIn();
-    const conversation = app.services.sync.getConversation('family');
+    harness.server.postNumberedMessages('family', messageCount);
+    await harness.signIn();
+    const conversation = harness.services.sync.getConversation('family');
     conversation.preload();
     await advanceClock();
     return conversation;
@@ -120,7 +120,7 @@ describe('while no screen shows it', () => {
   });
 
   test('holds the first history page when it arrives after the preload', async () => {
-    const responses = app.transport.holdPackets('GET /groups/family/messages');
+    const responses = harness.transport.holdPackets('GET /groups/family/messages');
     await preloadWithHistory(120);
 
     responses.forEach(response => response.deliver());
@@ -131,10 +131,10 @@ describe('while no screen shows it', () => {
 
   test('holds only the newest page after a long catch-up', async () => {
     await preloadWithHistory(0);
-    await app.setOnline(false);
-    app.server.postNumberedMessages('family', 600);
+    await harness.setOnline(false);
+    harness.server.postNumberedMessages('family', 600);
 
-    await app.setOnline(true);
+    await harness.setOnline(true);
 
     expect(getDisplayedRange()).toEqual({ first: '551', last: '600', count: 50 });
   });
@@ -163,9 +163,9 @@ describe('while no screen shows it', () => {
   test('holds nothing after a sign-out', async () => {
     await preloadWithHistory(10);
 
-    await app.services.session.signOut();
+    await harness.services.session.signOut();
 
-    expect(app.getDisplayedTexts()).toEqual([]);
+    expect(harness.getDisplayedTexts()).toEqual([]);
   });
 });
 
@@ -189,7 +189,7 @@ describe('loadAround', () => {
 
   test('resolves to false and keeps the window when the message is not cached offline', async () => {
     const conversation = await openWithHistory(1000);
-    await app.setOnline(false);
+    await harness.setOnline(false);
 
     const isLoaded = await conversation.loadAround(100);
 
@@ -198,15 +198,15 @@ describe('loadAround', () => {
   });
 
   test('reaches its target when the group list refreshes while the chat is opening', async () => {
-    app.server.postNumberedMessages('family', 1000);
-    await app.signIn();
-    const conversation = app.services.sync.getConversation('family');
-    const responses = app.transport.holdPackets('GET /groups/family/messages');
+    harness.server.postNumberedMessages('family', 1000);
+    await harness.signIn();
+    const conversation = harness.services.sync.getConversation('family');
+    const responses = harness.transport.holdPackets('GET /groups/family/messages');
     conversation.open();
     const isLoaded = conversation.loadAround(100);
     await advanceClock();
 
-    await app.services.sync.refreshGroups();
+    await harness.services.sync.refreshGroups();
     responses[0].deliver();
 
     expect(await isLoaded).toBe(true);
@@ -216,8 +216,8 @@ describe('loadAround', () => {
     const conversation = await openWithHistory(1000);
     await conversation.loadAround(100);
 
-    app.server.editMessage('family-message-124', 'edited');
-    app.server.postMessage('family', 'new');
+    harness.server.editMessage('family-message-124', 'edited');
+    harness.server.postMessage('family', 'new');
     await advanceClock();
 
     expect(getDisplayedRange()).toEqual({ first: '75', last: 'edited', count: 50 });
@@ -228,7 +228,7 @@ describe('loadAround', () => {
     await conversation.loadAround(100);
     while (conversation.store.getState().hasNewer) await conversation.loadNewer();
 
-    app.server.postMessage('family', 'new');
+    harness.server.postMessage('family', 'new');
     await advanceClock();
 
     expect(getDisplayedRange()).toEqual({ first: '75', last: 'new', count: 327 });
@@ -282,7 +282,7 @@ describe('a full window of 500 messages', () => {
   test('appends a live message', async () => {
     await openFullWindow();
 
-    app.server.postMessage('family', 'new');
+    harness.server.postMessage('family', 'new');
     await advanceClock();
 
     expect(getDisplayedRange()).toEqual({ first: '201', last: 'new', count: 501 });

@@ -1,19 +1,19 @@
 import { advanceClock, type ServicesHarness, setUpHarness } from '@test-utils/ServicesHarness';
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
 
 /** Caches "1", "2" and "3", then goes offline. */
 beforeEach(async () => {
-  app.server.postNumberedMessages('family', 3);
-  await app.signIn();
-  await app.openConversation();
-  await app.setOnline(false);
+  harness.server.postNumberedMessages('family', 3);
+  await harness.signIn();
+  await harness.openConversation();
+  await harness.setOnline(false);
 });
 
 function rollBackAndPost(texts: string[]) {
-  app.server.rollBackGroup('family', 1);
-  texts.forEach(text => app.server.postMessage('family', text, { id: text, clientId: text }));
+  harness.server.rollBackGroup('family', 1);
+  texts.forEach(text => harness.server.postMessage('family', text, { id: text, clientId: text }));
 }
 
 test.each([
@@ -25,40 +25,40 @@ test.each([
   async (_, texts, expected) => {
     rollBackAndPost(texts);
 
-    await app.setOnline(true);
+    await harness.setOnline(true);
 
-    expect(app.getDisplayedTexts()).toEqual(expected);
+    expect(harness.getDisplayedTexts()).toEqual(expected);
   },
 );
 
 test('sends a queued message to a rolled-back server', async () => {
-  app.services.outbox.enqueueMessage({ groupId: 'family', text: 'queued' });
+  harness.services.outbox.enqueueMessage({ groupId: 'family', text: 'queued' });
   rollBackAndPost(['a', 'b']);
 
-  await app.setOnline(true);
+  await harness.setOnline(true);
   await advanceClock(2000);
 
-  expect(app.getDisplayedTexts()).toEqual(['1', 'a', 'b', 'queued']);
+  expect(harness.getDisplayedTexts()).toEqual(['1', 'a', 'b', 'queued']);
 });
 
 test('repeats a verification that failed', async () => {
   rollBackAndPost(['a', 'b']);
-  const responses = app.transport.holdPackets('GET /groups/family/messages');
-  await app.setOnline(true);
-  app.transport.stopHoldingPackets();
+  const responses = harness.transport.holdPackets('GET /groups/family/messages');
+  await harness.setOnline(true);
+  harness.transport.stopHoldingPackets();
 
   responses.forEach(response => response.fail());
   await advanceClock(2000);
 
-  expect(app.getDisplayedTexts()).toEqual(['1', 'a', 'b']);
+  expect(harness.getDisplayedTexts()).toEqual(['1', 'a', 'b']);
 });
 
 test('keeps the displayed messages when the history has only grown', async () => {
-  const conversation = app.services.sync.getConversation('family');
+  const conversation = harness.services.sync.getConversation('family');
   const [first] = conversation.store.getState().messages;
-  app.server.postMessage('family', '4');
+  harness.server.postMessage('family', '4');
 
-  await app.setOnline(true);
+  await harness.setOnline(true);
 
   expect(conversation.store.getState().messages[0]).toBe(first);
 });

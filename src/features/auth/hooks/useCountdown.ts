@@ -12,8 +12,3 @@ export function useCountdown(deadlineMs: number): number {
   }, [deadlineMs, isRunning]);
   return remainingSeconds;
 }
-
-/** Formats 42 as "0:42". */
-export function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}

@@ -11,7 +11,7 @@ import { useOpenInvitationLink } from './useOpenInvitationLink';
 
 interface ServerAddressForm {
   form: UseFormReturn<{ address: string }>;
-  submit: () => void;
+  submitForm: () => void;
 }
 
 /** Stores the address once a server has answered at it. A pasted invitation link is opened. */
@@ -23,7 +23,7 @@ export function useServerAddressForm(serverUrl: string): ServerAddressForm {
   const form = useForm({ defaultValues: { address: serverUrl.replace(/^https:\/\//, '') } });
   const showError = (message: string): void => form.setError('address', { message });
 
-  const submit = form.handleSubmit(async ({ address }) => {
+  const submitForm = form.handleSubmit(async ({ address }) => {
     if (openInvitationLink(address)) return;
     const result = parseServerAddress(address, config.allowsInsecureServer);
     if ('problem' in result) return showError(t(`server.${result.problem}`));
@@ -37,5 +37,5 @@ export function useServerAddressForm(serverUrl: string): ServerAddressForm {
     navigation.popTo('Welcome', { link: undefined });
   });
 
-  return { form, submit: () => void submit() };
+  return { form, submitForm: () => void submitForm() };
 }

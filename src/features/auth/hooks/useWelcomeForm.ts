@@ -33,9 +33,9 @@ export interface WelcomeForm {
   /** False while a returning member signs in without an invite code. */
   usesInvitation: boolean;
   toggleMode: () => void;
-  /** The server that `submit` will contact. Empty when none is set. */
+  /** The server that `submitForm` will contact. Empty when none is set. */
   serverUrl: string;
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   errorMessage: string | null;
 }
@@ -90,7 +90,7 @@ export function useWelcomeForm(link: InvitationLink | undefined): WelcomeForm {
   // A server's refusal describes the values that were submitted to that server.
   useEffect(resetCodeRequest, [resetCodeRequest, serverUrl, usesInvitation]);
 
-  const submit = form.handleSubmit(({ contact, invitationCode }) => {
+  const submitForm = form.handleSubmit(({ contact, invitationCode }) => {
     if (serverUrl === '') navigation.navigate('ServerAddress', { serverUrl });
     else if (!codeRequest.isPending) {
       codeRequest.mutate(usesInvitation ? { contact, invitationCode } : { contact });
@@ -105,7 +105,7 @@ export function useWelcomeForm(link: InvitationLink | undefined): WelcomeForm {
       setUsesInvitation(!usesInvitation);
     },
     serverUrl,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isSubmitting: codeRequest.isPending,
     errorMessage: codeRequest.error && getSubmitErrorText(codeRequest.error),
   };

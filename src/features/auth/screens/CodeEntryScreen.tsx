@@ -15,10 +15,10 @@ import {
 import { formatContact } from '@shared/forms';
 import { useIsTallWindow } from '@shared/hooks';
 import type { ScreenProps } from '@shared/navigation';
+import { formatDuration } from '@shared/utils/formatDuration';
 
 import { CodeCells } from '../components/CodeCells';
 import { useCodeEntry } from '../hooks/useCodeEntry';
-import { formatCountdown } from '../hooks/useCountdown';
 
 /** A component, so that `Trans` never parses the user's text as markup. */
 function ContactText({ contact }: { contact: string }): ReactElement {
@@ -41,7 +41,7 @@ function SignInLock({ lockSeconds }: { lockSeconds: number }): ReactElement {
             className="text-center"
             style={{ fontVariant: ['tabular-nums'] }}
           >
-            {t('code.unlocksIn', { time: formatCountdown(lockSeconds) })}
+            {t('code.unlocksIn', { time: formatDuration(lockSeconds) })}
           </Text>
         </View>
       }
@@ -110,7 +110,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           variant="tinted"
           label={
             isResendLocked
-              ? t('code.resendIn', { time: formatCountdown(entry.resendSeconds) })
+              ? t('code.resendIn', { time: formatDuration(entry.resendSeconds) })
               : t('code.resend')
           }
           isDisabled={isResendLocked}

@@ -8,7 +8,7 @@ import { useServerAddressForm } from '../hooks/useServerAddressForm';
 
 export function ServerAddressScreen({ route }: ScreenProps<'ServerAddress'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const { form, submit } = useServerAddressForm(route.params.serverUrl);
+  const { form, submitForm } = useServerAddressForm(route.params.serverUrl);
   return (
     <Screen>
       <ScreenHeader title={t('server.title')} />
@@ -26,12 +26,12 @@ export function ServerAddressScreen({ route }: ScreenProps<'ServerAddress'>): Re
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <Button
           label={t('common:actions.save')}
           isLoading={form.formState.isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       </FormContent>
     </Screen>

@@ -61,13 +61,13 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
             autoComplete="email"
             autoCorrect={false}
             enterKeyHint="go"
-            onSubmitEditing={welcome.submit}
+            onSubmitEditing={welcome.submitForm}
           />
           {errorMessage !== null && <ErrorText message={errorMessage} />}
           <Button
             label={t(usesInvitation ? 'welcome.continue' : 'welcome.sendCode')}
             isLoading={welcome.isSubmitting}
-            onPress={welcome.submit}
+            onPress={welcome.submitForm}
             className="pt-2"
           />
           <WelcomeFooter {...welcome} />

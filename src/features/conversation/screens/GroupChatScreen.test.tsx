@@ -10,7 +10,7 @@ import * as bubbleAccessibility from '../hooks/useBubbleAccessibility';
 const READ_DELAY_MS = 3000;
 
 let harness: ServicesHarness;
-setUpHarness(created => (harness = created));
+setUpHarness(newHarness => (harness = newHarness));
 
 async function openChat() {
   await harness.signIn();

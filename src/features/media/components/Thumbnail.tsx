@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { MediaKind } from '@shared/api';
 import { Icon, Text } from '@shared/components';
+import { formatDuration } from '@shared/utils/formatDuration';
 
-import { formatDuration } from '../services/formatMedia';
 import { Picture } from './Picture';
 
 interface ThumbnailProps {

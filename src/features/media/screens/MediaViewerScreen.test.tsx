@@ -18,41 +18,41 @@ const VIDEO = {
 } as const;
 const VIEW_ONCE = { viewOnce: true, viewOnceState: 'unopened' } as const;
 
-let app: ServicesHarness;
-setUpHarness(harness => (app = harness));
+let harness: ServicesHarness;
+setUpHarness(newHarness => (harness = newHarness));
 beforeEach(async () => {
-  app.server.interceptRequest = ({ path }) =>
+  harness.server.interceptRequest = ({ path }) =>
     path.endsWith('/lease') ? { status: 204 } : undefined;
-  await app.signIn();
+  await harness.signIn();
 });
 
 async function openViewer(bubbleName: string | RegExp = 'Video from Omar, 1:05') {
-  await renderApp(app);
+  await renderApp(harness);
   await pressControl(/^family/);
   await pressControl(bubbleName);
   expect(screen.getByRole('button', { name: 'Close' })).toBeTruthy();
 }
 
 function listLeaseRequests() {
-  return app.transport.requests
+  return harness.transport.requests
     .filter(({ path }) => path.endsWith('/lease'))
     .map(({ method, path }) => `${method} ${path}`);
 }
 
 test('view-once media closes and ends its lease when the app goes to the background', async () => {
-  postMedia(app, VIDEO, VIEW_ONCE);
+  postMedia(harness, VIDEO, VIEW_ONCE);
   await openViewer(/Tap to open/);
   fireEvent(screen.getByTestId('video-view'), 'load', 65);
   expect(listLeaseRequests()).toEqual([]);
 
-  await settleApp(() => app.platform.lifecycle.setForeground(false));
+  await settleApp(() => harness.platform.lifecycle.setForeground(false));
 
   expect(screen.queryByTestId('video-view')).toBeNull();
   expect(listLeaseRequests()).toEqual(['DELETE /media/media-1/lease']);
 });
 
 test('a view-once video keeps its lease id for a retry', async () => {
-  postMedia(app, VIDEO, VIEW_ONCE);
+  postMedia(harness, VIDEO, VIEW_ONCE);
   await openViewer(/Tap to open/);
   const { url } = screen.getByTestId('video-view').props.source;
   fireEvent(screen.getByTestId('video-view'), 'error');
@@ -64,12 +64,12 @@ test('a view-once video keeps its lease id for a retry', async () => {
 });
 
 test('view-once media that is still loading keeps its lease in the background', async () => {
-  postMedia(app, VIDEO, VIEW_ONCE);
+  postMedia(harness, VIDEO, VIEW_ONCE);
   await openViewer(/Tap to open/);
   const { url } = screen.getByTestId('video-view').props.source;
 
-  await settleApp(() => app.platform.lifecycle.setForeground(false));
-  await settleApp(() => app.platform.lifecycle.setForeground(true));
+  await settleApp(() => harness.platform.lifecycle.setForeground(false));
+  await settleApp(() => harness.platform.lifecycle.setForeground(true));
   await pressControl(/Tap to open/);
 
   expect(listLeaseRequests()).toEqual([]);
@@ -77,21 +77,21 @@ test('view-once media that is still loading keeps its lease in the background', 
 });
 
 test('view-once media that never arrived reads "Opened" after the lease duration', async () => {
-  const message = postMedia(app, VIDEO, VIEW_ONCE);
+  const message = postMedia(harness, VIDEO, VIEW_ONCE);
   await openViewer(/Tap to open/);
   await settleApp(() =>
-    app.services.sync.applyMessage({ ...message, viewOnceState: 'opened', revision: 2 }),
+    harness.services.sync.applyMessage({ ...message, viewOnceState: 'opened', revision: 2 }),
   );
   await pressControl('Close');
   expect(screen.queryByText('Opened')).toBeNull();
 
-  await settleApp(() => app.setOnline(false), HOUR_MS / 6);
+  await settleApp(() => harness.setOnline(false), HOUR_MS / 6);
 
   expect(screen.getByText('Opened')).toBeTruthy();
 });
 
 test('a retry resumes a video at the position where it failed', async () => {
-  postMedia(app, VIDEO);
+  postMedia(harness, VIDEO);
   await openViewer();
   fireEvent(screen.getByTestId('video-view'), 'load', 65);
   fireEvent(screen.getByTestId('video-view'), 'progress', 40);
@@ -100,32 +100,32 @@ test('a retry resumes a video at the position where it failed', async () => {
   await pressControl('Retry');
   fireEvent(screen.getByTestId('video-view'), 'load', 65);
 
-  expect(app.platform.mediaViews.seekPositionsSec).toEqual([40]);
+  expect(harness.platform.mediaViews.seekPositionsSec).toEqual([40]);
 });
 
 test('the viewer closes when the message is deleted', async () => {
-  const { id } = postMedia(app, VIDEO);
+  const { id } = postMedia(harness, VIDEO);
   await openViewer();
 
-  await settleApp(() => app.server.deleteMessage(id));
+  await settleApp(() => harness.server.deleteMessage(id));
 
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
 
 test('the viewer closes when the user is removed from the group', async () => {
-  postMedia(app, VIDEO);
+  postMedia(harness, VIDEO);
   await openViewer();
 
-  await settleApp(() => app.server.leaveGroup('family'));
+  await settleApp(() => harness.server.leaveGroup('family'));
 
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
 
 test('media that expires while offline closes, and its bubble keeps the caption', async () => {
-  postMedia(app, { ...VIDEO, expiresAt: getIsoTimeAfter(HOUR_MS / 60) }, { text: 'The lake' });
+  postMedia(harness, { ...VIDEO, expiresAt: getIsoTimeAfter(HOUR_MS / 60) }, { text: 'The lake' });
   await openViewer();
 
-  await settleApp(() => app.setOnline(false), HOUR_MS / 60);
+  await settleApp(() => harness.setOnline(false), HOUR_MS / 60);
   await settleApp(undefined, 6000);
 
   expect(screen.queryByTestId('video-view')).toBeNull();
@@ -134,7 +134,7 @@ test('media that expires while offline closes, and its bubble keeps the caption'
 });
 
 test('the viewer shows the expiry date', async () => {
-  postMedia(app, { ...VIDEO, expiresAt: '2027-04-08T12:00:00Z' });
+  postMedia(harness, { ...VIDEO, expiresAt: '2027-04-08T12:00:00Z' });
 
   await openViewer();
 
@@ -142,30 +142,30 @@ test('the viewer shows the expiry date', async () => {
 });
 
 test('Download exports the file and keeps no copy', async () => {
-  await setDownloadAccess(app, true);
-  postMedia(app, { ...VIDEO, hasThumbnail: false });
+  await setDownloadAccess(harness, true);
+  postMedia(harness, { ...VIDEO, hasThumbnail: false });
   await openViewer();
 
   await pressControl('Download');
 
-  expect(app.platform.files.exportedFiles).toMatchObject([{ fileName: 'trip.mp4' }]);
-  expect(listStoredPaths(app)).toEqual([]);
+  expect(harness.platform.files.exportedFiles).toMatchObject([{ fileName: 'trip.mp4' }]);
+  expect(listStoredPaths(harness)).toEqual([]);
 });
 
 test('Play restarts a video that has ended', async () => {
-  postMedia(app, VIDEO);
+  postMedia(harness, VIDEO);
   await openViewer();
   fireEvent(screen.getByTestId('video-view'), 'load', 65);
   fireEvent(screen.getByTestId('video-view'), 'end');
 
   await pressControl('Play');
 
-  expect(app.platform.mediaViews.seekPositionsSec).toEqual([0]);
+  expect(harness.platform.mediaViews.seekPositionsSec).toEqual([0]);
   expect(screen.getByTestId('video-view').props.isPaused).toBe(false);
 });
 
 test('a PDF with a password says so', async () => {
-  postMedia(app, { kind: 'pdf', fileName: 'Bank.pdf', hasThumbnail: false });
+  postMedia(harness, { kind: 'pdf', fileName: 'Bank.pdf', hasThumbnail: false });
   await openViewer('Bank.pdf, PDF · 1 KB');
 
   fireEvent(screen.getByTestId('pdf-view'), 'error', 'password');
@@ -174,15 +174,18 @@ test('a PDF with a password says so', async () => {
 });
 
 test('the viewer loads the next gallery page before reaching it', async () => {
-  const [older, newer] = [postMedia(app, { ...VIDEO, durationSec: 7 }), postMedia(app, VIDEO)];
-  app.server.interceptRequest = ({ path, params }) => {
+  const [older, newer] = [
+    postMedia(harness, { ...VIDEO, durationSec: 7 }),
+    postMedia(harness, VIDEO),
+  ];
+  harness.server.interceptRequest = ({ path, params }) => {
     const page =
       params.beforeSequence === 2
         ? { messages: [older], hasMore: false }
         : { messages: [newer], hasMore: true };
     return path.endsWith('/gallery') ? { status: 200, data: page } : undefined;
   };
-  await renderApp(app);
+  await renderApp(harness);
   for (const name of [/^family/, /group info/, /Gallery/, 'Video from Omar, 1:05'])
     await pressControl(name);
 

@@ -1,6 +1,8 @@
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
 
+import { formatDuration } from '@shared/utils/formatDuration';
+
 import type { MediaMessage } from './mediaMessage';
 
 const KILOBYTE = 1024;
@@ -16,12 +18,6 @@ export function formatFileSize(sizeBytes: number): string {
   return sizeBytes < GIGABYTE
     ? t('media:size.megabytes', { size: getTenths(MEGABYTE) })
     : t('media:size.gigabytes', { size: getTenths(GIGABYTE) });
-}
-
-/** Returns "1:05" for 65 seconds. */
-export function formatDuration(durationSec: number): string {
-  const secondCount = Math.round(durationSec);
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
 
 /** Returns "4 pages · 1.2 MB", or "PDF · 1.2 MB" without a `pageCount`. */

@@ -2,8 +2,9 @@ import { t } from 'i18next';
 
 import type { PickedFile } from '@platform';
 import type { MediaKind } from '@shared/api';
+import { formatDuration } from '@shared/utils/formatDuration';
 
-import { formatDuration, formatFileSize, MEGABYTE } from './formatMedia';
+import { formatFileSize, MEGABYTE } from './formatMedia';
 
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_VIDEO_DURATION_SEC = 300;

@@ -31,7 +31,7 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): R
     defaultValues: { displayName: user.displayName },
     resolver: zodResolver(z.object({ displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH) })),
   });
-  const submit = form.handleSubmit(values => update.mutate(values));
+  const submitForm = form.handleSubmit(values => update.mutate(values));
 
   // Leaves after the render that turns the guard off.
   useEffect(() => {
@@ -56,13 +56,13 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): R
           autoCapitalize="words"
           autoComplete="name"
           enterKeyHint="done"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         {update.error && <ErrorText message={getErrorText(update.error)} />}
         <Button
           label={t('common:actions.save')}
           isLoading={update.isPending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       </FormContent>
       <DiscardChangesGuard hasChanges={form.formState.isDirty && !update.isSuccess} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { formatDuration } from '../../services/formatMedia';
+import { formatDuration } from '@shared/utils/formatDuration';
 
 const ACCESSIBILITY_STEP_SEC = 5;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

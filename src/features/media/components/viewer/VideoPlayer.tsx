@@ -7,9 +7,9 @@ import { ApiError } from '@shared/api';
 import { Button, EmptyState, ErrorState, Icon, IconButton, Text } from '@shared/components';
 import { usePlatform } from '@shared/hooks';
 import { useConnectionProblem } from '@shared/realtime';
+import { formatDuration } from '@shared/utils/formatDuration';
 
 import { useVideoPlayback, type VideoPlayback } from '../../hooks/useVideoPlayback';
-import { formatDuration } from '../../services/formatMedia';
 import { Picture } from '../Picture';
 import { LoadingOverlay } from './LoadState';
 import { SeekBar } from './SeekBar';
