@@ -26,7 +26,13 @@ export function WelcomeGlow(): ReactElement {
   );
 }
 
-export function WelcomeHero({ tagline }: { tagline: string }): ReactElement {
+interface WelcomeHeroProps {
+  tagline: string;
+  /** Omits the tagline in a short window. */
+  isCompact: boolean;
+}
+
+export function WelcomeHero({ tagline, isCompact }: WelcomeHeroProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isTall = useIsTallWindow();
@@ -36,13 +42,15 @@ export function WelcomeHero({ tagline }: { tagline: string }): ReactElement {
       <Text role="heading" variant={isTall ? 'display' : 'title'} maxFontSizeMultiplier={1.4}>
         {t('appName')}
       </Text>
-      <Text
-        color="textSecondary"
-        className="pt-1 text-center"
-        style={{ maxWidth: TAGLINE_WIDTH * fontScale }}
-      >
-        {tagline}
-      </Text>
+      {(isTall || !isCompact) && (
+        <Text
+          color="textSecondary"
+          className="pt-1 text-center"
+          style={{ maxWidth: TAGLINE_WIDTH * fontScale }}
+        >
+          {tagline}
+        </Text>
+      )}
     </View>
   );
 }

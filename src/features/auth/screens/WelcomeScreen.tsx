@@ -26,7 +26,10 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
     <Screen>
       <WelcomeGlow />
       <FormContent>
-        <WelcomeHero tagline={t(usesInvitation ? 'welcome.tagline' : 'welcome.signInTagline')} />
+        <WelcomeHero
+          isCompact={Boolean(link)}
+          tagline={t(usesInvitation ? 'welcome.tagline' : 'welcome.signInTagline')}
+        />
         <View className="gap-3">
           {wasRevoked && (
             <Notice tone="warning" icon="log-out-outline" message={t('welcome.sessionEnded')} />

@@ -30,7 +30,7 @@ export function MessageListSkeleton(): ReactElement {
 export function ListNotice({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 24 }}>
-      <View className="rounded-sheet bg-background">{children}</View>
+      <View className="rounded-sheet bg-background py-4">{children}</View>
     </ScrollView>
   );
 }

@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@shared/components';
+import { useIsTallWindow } from '@shared/hooks';
 
 import type { Wallpaper } from '../hooks/useWallpaper';
 import { getWallpaperName } from './getWallpaperName';
@@ -10,12 +12,16 @@ import { WallpaperFill } from './WallpaperFill';
 
 export function WallpaperPreview({ wallpaper }: { wallpaper: Wallpaper }): ReactElement {
   const { t } = useTranslation(['wallpaper', 'common']);
+  const isTall = useIsTallWindow();
   return (
     <View
       accessible
       role="img"
       aria-label={t('preview.label', { name: getWallpaperName(wallpaper) })}
-      className="min-h-[220px] justify-end gap-2 overflow-hidden rounded-card border border-fill-strong p-4"
+      className={clsx(
+        'justify-end gap-2 overflow-hidden rounded-card border border-fill-strong p-4',
+        isTall && 'min-h-[220px]',
+      )}
     >
       <WallpaperFill {...wallpaper} />
       <View className="mb-2 self-center rounded-full bg-card px-3 py-1">
