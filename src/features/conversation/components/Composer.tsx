@@ -88,7 +88,8 @@ export const Composer = memo(function Composer({ group, inputRef }: ComposerProp
             placeholder={t('composer.label')}
             value={composer.text}
             onChangeText={composer.changeText}
-            className="max-h-[132px] min-h-11 shrink px-4 py-[11px] leading-[22px]"
+            // The border keeps scrolled text clear of the rounded edge.
+            className="max-h-[132px] min-h-11 shrink border-y-[6px] border-transparent px-4 py-[5px] leading-[22px]"
             style={getDirectionStyle(composer.text)}
           />
         </View>

@@ -15,7 +15,9 @@ import { RowHighlight } from './RowHighlight';
 import { SwipeToReply } from './SwipeToReply';
 
 const AVATAR_SIZE = 30;
-const RUN_GAP = 10;
+/** Each row has this padding above and below its bubble. The first of a run adds `RUN_GAP`. */
+const ROW_PADDING = 1;
+const RUN_GAP = 8;
 
 export const MessageRowView = memo(function MessageRowView({
   row,
@@ -58,7 +60,7 @@ export const MessageRowView = memo(function MessageRowView({
 const styles = StyleSheet.create({
   ownRow: { alignItems: 'flex-end', paddingLeft: '24%', paddingRight: 12 },
   otherRow: { alignItems: 'flex-start', paddingLeft: AVATAR_SIZE + 20, paddingRight: '14%' },
-  runStart: { paddingTop: RUN_GAP },
-  inRun: { paddingTop: 2 },
-  avatar: { position: 'absolute', top: RUN_GAP, left: 12 },
+  runStart: { paddingTop: RUN_GAP + ROW_PADDING, paddingBottom: ROW_PADDING },
+  inRun: { paddingVertical: ROW_PADDING },
+  avatar: { position: 'absolute', top: RUN_GAP + ROW_PADDING, left: 12 },
 });

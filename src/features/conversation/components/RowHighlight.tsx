@@ -7,7 +7,6 @@ import { useTheme } from '@shared/theme';
 import { useChatContext } from '../hooks/useChatContext';
 
 const HIGHLIGHT_DURATION_MS = 2500;
-const OVERHANG = 3;
 
 /** Tints the row from `top` down after a quote or search result led to it, for a limited time. */
 export function RowHighlight({ top }: { top: number }): ReactElement {
@@ -24,11 +23,11 @@ export function RowHighlight({ top }: { top: number }): ReactElement {
     <Animated.View
       testID="row-highlight"
       entering={FadeIn.duration(180)}
-      style={[styles.highlight, { top: top - OVERHANG, backgroundColor: colors.glow }]}
+      style={[styles.highlight, { top, backgroundColor: colors.glow }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  highlight: { position: 'absolute', bottom: -OVERHANG, left: 0, right: 0 },
+  highlight: { position: 'absolute', bottom: 0, left: 0, right: 0 },
 });
