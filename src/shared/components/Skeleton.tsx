@@ -25,10 +25,21 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** The shape of a `SectionLabel` inside a `Skeleton`. */
+export function LabelSkeleton(): ReactElement {
+  return <View className="mb-2.5 ml-1 h-3.5 w-28 rounded-full bg-fill-strong" />;
+}
+
+interface ListSkeletonProps {
+  rowCount?: number;
+  hasLabel?: boolean;
+}
+
 /** The loading state of a `Card` of `ListRow`s. */
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+export function ListSkeleton({ rowCount = 5, hasLabel = false }: ListSkeletonProps): ReactElement {
   return (
     <Skeleton>
+      {hasLabel && <LabelSkeleton />}
       <Card>
         {Array.from({ length: rowCount }, (_, rowIndex) => (
           <View key={rowIndex} className="h-[66px] flex-row items-center gap-3 px-4">

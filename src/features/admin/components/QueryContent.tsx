@@ -27,7 +27,7 @@ export function QueryContent({ queries, emptyState, children }: QueryContentProp
           onRetry={() => unloadedQueries.forEach(query => query.refetch())}
         />
       ) : (
-        <ListSkeleton />
+        <ListSkeleton hasLabel />
       )}
     </ScrollContent>
   );

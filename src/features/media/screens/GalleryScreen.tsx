@@ -36,7 +36,9 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>): ReactElement {
       return isVisual ? <GalleryGrid gallery={gallery} /> : <DocumentList gallery={gallery} />;
     }
     if (query.isPending) {
-      return <View className="px-5">{isVisual ? <GridSkeleton /> : <ListSkeleton />}</View>;
+      return (
+        <View className="px-5">{isVisual ? <GridSkeleton /> : <ListSkeleton hasLabel />}</View>
+      );
     }
     return (
       <ScrollContent>

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import {
+  LabelSkeleton,
   loadNextPage,
   PageFooter,
   SectionLabel,
@@ -95,7 +96,7 @@ export function GalleryGrid({ gallery: { items, query } }: { gallery: Gallery })
 export function GridSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <View className="mb-2.5 ml-1 h-3.5 w-28 rounded-full bg-fill-strong" />
+      <LabelSkeleton />
       {SKELETON_ROWS.map(row => (
         <View key={row} className={ROW_CLASSES}>
           {COLUMNS.map(column => (
