@@ -33,10 +33,17 @@ async function markRead(person: Person, message: Schemas['Message'] | undefined)
   await person.updateMembership({ id: message!.groupId }, { lastReadMessageId: message!.id });
 }
 
-/** Returns the top of `locator` once it has stopped moving. */
+/** Returns the top of `locator` once it has stopped moving. Playwright's own wait would scroll. */
 async function getStableTop(locator: Locator) {
-  await locator.hover({ trial: true });
-  return Math.round((await locator.boundingBox())!.y);
+  await expect(locator).toBeVisible();
+  return locator.evaluate(async element => {
+    const tops: number[] = [];
+    while (tops.length < 6 || new Set(tops.slice(-6)).size > 1) {
+      await new Promise(requestAnimationFrame);
+      tops.push(Math.round(element.getBoundingClientRect().top));
+    }
+    return tops.at(-1);
+  });
 }
 
 async function getUnreadCount(person: Person, group: { id: string }) {
