@@ -1,5 +1,6 @@
 export * from './useAndroidBackButton';
 export * from './useDateFormats';
+export * from './useHasLargeText';
 export * from './useIsTallWindow';
 export * from './useNow';
 export * from './usePersonName';

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { GroupMember, MemberPermissions } from '@shared/api';
 import { Avatar, Switch, Text } from '@shared/components';
-import { usePersonName } from '@shared/hooks';
+import { useHasLargeText, usePersonName } from '@shared/hooks';
 
 const COLUMN_CLASSES = 'w-[62px] items-center';
 
@@ -45,6 +45,7 @@ export function MemberPermissionsRow({
 }: MemberPermissionsRowProps): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
   const { userId, displayName: name, status } = member;
+  const hasLargeText = useHasLargeText();
   return (
     <View className="flex-row items-center pr-2.5">
       <Pressable
@@ -53,7 +54,7 @@ export function MemberPermissionsRow({
         onPress={onPress}
         className="min-h-[62px] flex-1 flex-row items-center gap-3 py-2 pl-4 pr-1 active:opacity-60"
       >
-        <Avatar id={userId} name={name} isInactive={status === 'deactivated'} />
+        {!hasLargeText && <Avatar id={userId} name={name} isInactive={status === 'deactivated'} />}
         <View className="flex-1">
           <Text variant="bodyMedium" numberOfLines={2}>
             {usePersonName(userId, name)}

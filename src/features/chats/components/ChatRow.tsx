@@ -1,18 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Group } from '@shared/api';
 import { Avatar, CountBadge, Icon, MessagePreview, Text } from '@shared/components';
-import { useDateFormats } from '@shared/hooks';
+import { useDateFormats, useHasLargeText } from '@shared/hooks';
 import { useAppNavigation } from '@shared/navigation';
 import { isMuted } from '@shared/sync';
 import { getMessagePreview } from '@shared/utils/getMessagePreview';
 
 import { useChatSummary } from '../hooks/useChatSummary';
-
-/** From this font scale, the name and the preview take the avatar's width and a second line. */
-const LARGE_FONT_SCALE = 1.5;
 
 interface ChatRowProps {
   group: Group;
@@ -25,7 +22,7 @@ export const ChatRow = memo(function ChatRow({ group, nowMs }: ChatRowProps): Re
   const navigation = useAppNavigation();
   const { formatTimestamp } = useDateFormats();
   const summary = useChatSummary(group);
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const lineCount = hasLargeText ? 2 : 1;
   const isGroupMuted = isMuted(group.membership, nowMs);
   const hasUnread = group.unreadCount > 0;

@@ -12,6 +12,7 @@ import {
   useAnnouncement,
 } from '@shared/components';
 import { toQuote } from '@shared/sync';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 import { MAX_TEXT_LENGTH } from '@shared/utils/textLength';
 
 import type { ChatGroup } from '../hooks/useChatGroup';
@@ -28,11 +29,21 @@ function LengthCounter({ length }: { length: number }): ReactElement {
   return (
     <View className="flex-row justify-end gap-3 px-1">
       {isTooLong && (
-        <Text role="alert" variant="caption" color="danger" className="flex-1">
+        <Text
+          role="alert"
+          variant="caption"
+          color="danger"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="flex-1"
+        >
           {t('common:errors.text_too_long')}
         </Text>
       )}
-      <Text variant="captionStrong" color={isTooLong ? 'danger' : 'textSecondary'}>
+      <Text
+        variant="captionStrong"
+        color={isTooLong ? 'danger' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {t('composer.counter', { length, limit: MAX_TEXT_LENGTH })}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CountBadge, Icon, PressableScale, Text } from '@shared/components';
 import { useGroupValue } from '@shared/sync';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
 import { useChatContext } from '../hooks/useChatContext';
 
@@ -33,7 +34,7 @@ export const JumpToLatestButton = memo(function JumpToLatestButton({
         style={SHADOW_STYLE}
       >
         <Icon name="arrow-down" size={18} />
-        <Text variant="secondaryStrong" color="primary">
+        <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="primary">
           {t('list.jumpToLatest')}
         </Text>
         {count > 0 && <CountBadge count={count} />}

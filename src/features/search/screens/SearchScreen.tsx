@@ -17,6 +17,7 @@ import {
 import { type ScreenProps, useCloseScreen } from '@shared/navigation';
 import { useConnectionProblem } from '@shared/realtime';
 import { useGroups } from '@shared/sync';
+import { MAX_BAR_FONT_SCALE } from '@shared/theme';
 
 import { SearchResultRow } from '../components/SearchResultRow';
 import { type MessageSearch, useMessageSearch } from '../hooks/useMessageSearch';
@@ -80,6 +81,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
       <ScreenHeader>
         <View className="py-1 pr-2">
           <SearchField
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             autoFocus
             label={group ? t('labelInGroup', { group: group.name }) : t('label')}
             maxLength={MAX_QUERY_LENGTH}
