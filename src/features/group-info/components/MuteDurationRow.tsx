@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
