@@ -194,9 +194,7 @@ test.describe('with everything read', () => {
     const page = await openGroupChat(theo);
     await getStableTop(getNumberedBubble(page, 200));
     await setForeground(page, false);
-    for (let number = 201; number <= 230; number++) {
-      await admin.sendText(group, formatNumberedText(number));
-    }
+    await sendNumberedTexts(admin, group, 30, 201);
     await expect(page.getByLabel(formatNumberedText(230)).first()).toBeAttached();
 
     await setForeground(page, true);
@@ -214,9 +212,7 @@ test.describe('with everything read', () => {
     const page = await openGroupChat(theo);
     await getStableTop(getNumberedBubble(page, 200));
     await page.context().setOffline(true);
-    for (let number = 201; number <= 260; number++) {
-      await admin.sendText(group, formatNumberedText(number));
-    }
+    await sendNumberedTexts(admin, group, 60, 201);
 
     await page.context().setOffline(false);
 
@@ -235,9 +231,7 @@ test.describe('with everything read', () => {
     await getStableTop(getNumberedBubble(page, 200));
     await page.getByRole('button', { name: 'Back' }).click();
     await page.evaluate(() => window.platform.network.setOnline(false));
-    for (let number = 201; number <= 260; number++) {
-      await admin.sendText(group, formatNumberedText(number));
-    }
+    await sendNumberedTexts(admin, group, 60, 201);
 
     await openChat(page, group.name);
     await page.evaluate(() => window.platform.network.setOnline(true));
@@ -291,9 +285,7 @@ test.describe('with everything read', () => {
     await getStableTop(getNumberedBubble(page, 200));
     await page.getByRole('button', { name: `${group.name}, group info` }).click();
     await expect(page.getByTestId('message-list')).toBeHidden();
-    for (let number = 201; number <= 230; number++) {
-      await admin.sendText(group, formatNumberedText(number));
-    }
+    await sendNumberedTexts(admin, group, 30, 201);
     await expect(page.getByLabel(formatNumberedText(230)).first()).toBeAttached();
 
     await page.getByRole('button', { name: 'Back' }).click();

@@ -77,9 +77,10 @@ export async function sendNumberedTexts(
   sender: Person,
   group: { id: string },
   count: number,
+  firstNumber = 1,
 ): Promise<Schemas['Message'][]> {
   const messages: Schemas['Message'][] = [];
-  for (let number = 1; number <= count; number++) {
+  for (let number = firstNumber; number < firstNumber + count; number++) {
     messages.push(await sender.sendText(group, formatNumberedText(number)));
   }
   return messages;
